@@ -1,0 +1,67 @@
+export const colors = {
+  page: '#000000',
+  sunken: '#0A0A0A',
+  card: '#1A1A1A',
+  raised: '#2A2A2A',
+  border: '#333333',
+  accent: '#FFD700',
+  accentDeep: '#B8860B',
+  accentWashFaint: 'rgba(255, 215, 0, 0.05)',
+  accentWash: 'rgba(255, 215, 0, 0.08)',
+  accentWashStrong: 'rgba(255, 215, 0, 0.12)',
+  accentOutline: 'rgba(255, 215, 0, 0.15)',
+  onAccent: '#000000',
+  text: '#FFFFFF',
+  textSoft: '#A9A9A9',
+  textFaint: '#949494',
+  good: '#4ADE80',
+  goodWash: 'rgba(74, 222, 128, 0.12)',
+  bad: '#FF6B6B',
+  badWash: 'rgba(255, 107, 107, 0.12)',
+  caution: '#FFA500',
+  cautionWash: 'rgba(255, 165, 0, 0.12)',
+  night: '#001F3F',
+  scrim: 'rgba(0, 0, 0, 0.72)',
+} as const;
+
+export const blockKindColors = {
+  warmup: '#FFA500',
+  drill: '#FFD700',
+  game: '#4ADE80',
+  cooldown: '#7DD3FC',
+} as const;
+
+export const fontSize = {
+  caption: 11,
+  small: 13,
+  body: 15,
+  title: 17,
+  section: 22,
+  sheet: 28,
+  page: 36,
+} as const;
+
+export const space = {
+  xs: 4,
+  sm: 8,
+  snug: 12,
+  md: 16,
+  gutter: 20,
+  lg: 24,
+  xl: 32,
+  xxl: 48,
+  huge: 64,
+} as const;
+
+export const radius = { cell: 8, option: 16, row: 20, group: 28, hero: 36, pill: 999 } as const;
+
+/** Values for the `boxShadow` style. */
+export const shadow = {
+  card: '0 6px 12px rgba(0, 0, 0, 0.5)',
+  glow: '0 0 12px rgba(255, 215, 0, 0.4)',
+} as const;
+
+export const TOUCH_TARGET = 44;
+
+/** From this width the tab bar is a side rail and editors use two panes. */
+export const WIDE_LAYOUT = 900;

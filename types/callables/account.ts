@@ -1,0 +1,3 @@
+import type { Contracts } from '@/types/callables/contract';
+
+export const accountCallables = {} satisfies Contracts;
