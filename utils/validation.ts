@@ -1,0 +1,17 @@
+import type * as z from 'zod';
+import { capitalize } from '@/utils/format';
+
+/** "targetMinutes" reads "Target minutes". */
+function fieldLabel(path: readonly PropertyKey[]): string {
+  const field = path.findLast((segment) => typeof segment === 'string') ?? 'request';
+  return capitalize(field.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`));
+}
+
+/** A sentence that names the field. Our schemas' messages continue it; zod's own start with a capital. */
+export function describeIssue({ path, message }: Pick<z.core.$ZodIssue, 'path' | 'message'>): string {
+  return `${fieldLabel(path)}${/^[a-z]/.test(message) ? ' ' : ': '}${message}.`;
+}
+
+export function describeError(error: z.ZodError): string {
+  return error.issues.slice(0, 1).map(describeIssue).join('');
+}
