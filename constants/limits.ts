@@ -16,9 +16,12 @@ export const LIMITS = {
   athletesPerGroup: 1000,
   rosterGroupsPerPlan: 30,
   coachesPerGroup: 20,
+  groupsPerCoach: 30,
+  wrongCodesPerHour: 20,
   athletesPerImport: 500,
   eventsPerImport: 2000,
   fileBytes: 2 * 1024 * 1024,
+  recordBytes: 900_000,
   recordsPerEdit: 100,
   editsPerCommit: 200,
 } as const;

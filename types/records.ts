@@ -38,6 +38,10 @@ export const recordKindSchema = z.enum(RECORD_KINDS);
 export const SHAREABLE_KINDS = ['plans', 'drills', 'seasons'] as const;
 export const SEASON_PART_KINDS = ['phases', 'objectives', 'focusAreas', 'ratings', 'events'] as const;
 
+/** Deleting one of these also changes what only the server can write, such as share codes and attendance. */
+export const CASCADING_KINDS = ['plans', 'athletes', 'events', 'seasons'] as const;
+export type CascadingKind = (typeof CASCADING_KINDS)[number];
+
 export const envelopeSchema = z.object({
   id: idSchema,
   format: z.literal(FORMAT_VERSION),

@@ -15,3 +15,16 @@ export function describeIssue({ path, message }: Pick<z.core.$ZodIssue, 'path' |
 export function describeError(error: z.ZodError): string {
   return error.issues.slice(0, 1).map(describeIssue).join('');
 }
+
+/** A blank setting counts as unset. The error names each bad setting, and never repeats a value. */
+export function parseSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Record<string, string | undefined>,
+): z.output<Schema> {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value)),
+  );
+  if (result.success) return result.data;
+  const names = result.error.issues.map(({ path }) => path.join('.'));
+  throw new Error(`Missing or invalid settings: ${[...new Set(names)].join(', ')}. See docs/settings.md.`);
+}

@@ -8,3 +8,6 @@ export interface Contract {
 }
 
 export type Contracts = Record<string, Contract>;
+
+/** Why the server turned a call down. It travels in the error's `details`, beside a message for the user. */
+export type RefusalReason = 'invalid' | 'signedOut' | 'denied' | 'notFound' | 'ended' | 'limit' | 'failed';

@@ -1,5 +1,6 @@
+import { LIMITS } from '@/constants/limits';
 import type { FieldChange, RecordChange } from '@/types/edit';
-import type { FieldsOf, RecordKind } from '@/types/records';
+import { CASCADING_KINDS, type CascadingKind, type FieldsOf, type RecordKind } from '@/types/records';
 
 /** If the record exists, it keeps its values and gains only the items and ids that it lacks. */
 export function createRecord<Kind extends RecordKind>(
@@ -53,3 +54,20 @@ export const removeIds = (field: string, ids: string[]): FieldChange => ({
   path: [field],
   ids,
 });
+
+export function cascades(change: RecordChange): change is RecordChange & { kind: CascadingKind } {
+  return change.action === 'delete' && CASCADING_KINDS.some((kind) => kind === change.kind);
+}
+
+/** Splits independent changes into as many edits as they need. */
+export function inEdits(changes: readonly RecordChange[]): RecordChange[][] {
+  const size = LIMITS.recordsPerEdit;
+  return Array.from({ length: Math.ceil(changes.length / size) }, (_, index) =>
+    changes.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** The server copies a coach's name to their groups. */
+export function changesProfile(change: RecordChange): boolean {
+  return change.kind === 'coaches' && change.action === 'update';
+}

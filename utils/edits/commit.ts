@@ -1,0 +1,145 @@
+import isEqual from 'fast-deep-equal';
+import { LIMITS } from '@/constants/limits';
+import type { Edit, EditOutcome, Refusal, Revs } from '@/types/edit';
+import { idSchema } from '@/types/fields';
+import { coachGroupSchema } from '@/types/group';
+import type { AnyRecord, RecordKind } from '@/types/records';
+import { applyChecked } from '@/utils/edits/apply-change';
+import { type Access, mayAttempt, mayResultIn } from '@/utils/edits/authorize';
+import { parseStored, recordKey, recordPath } from '@/utils/edits/records';
+
+type Document = Record<string, unknown>;
+
+/** A Firestore transaction of either SDK. Each write also stamps `updatedAt` with the server's time. */
+export interface Transaction {
+  getAll(paths: string[]): Promise<(Document | undefined)[]>;
+  set(path: string, document: Document): void;
+  update(path: string, fields: Document): void;
+}
+
+type ReadDocument = (path: string) => Promise<Document | undefined>;
+type Writes = Map<string, AnyRecord>;
+
+const RECEIPT_LIFETIME_MS = 90 * 24 * 3_600_000;
+
+const DENIED: Refusal = { reason: 'denied', message: 'It has been deleted or is no longer shared with you.' };
+const OUTSIDE_GROUP: Refusal = {
+  reason: 'denied',
+  message: "It uses something that isn't in its coach group.",
+};
+const DAMAGED: Refusal = { reason: 'invalid', message: 'The copy on the server is damaged.' };
+const TOO_LARGE: Refusal = {
+  reason: 'invalid',
+  message: 'It holds more text than one record can. Shorten its notes.',
+};
+
+/** Reads what every edit needs in one round trip, and anything else once. */
+async function prefetch(transaction: Transaction, paths: string[]): Promise<ReadDocument> {
+  const documents = await transaction.getAll(paths);
+  const reads = new Map(paths.map((path, index) => [path, Promise.resolve(documents[index])]));
+  return (path) => {
+    if (!reads.has(path))
+      reads.set(
+        path,
+        transaction.getAll([path]).then(([document]) => document),
+      );
+    return reads.get(path)!;
+  };
+}
+
+async function tryEdit(
+  { ownerId, changes }: Edit,
+  actorId: string,
+  read: ReadDocument,
+  earlier: Writes,
+): Promise<{ writes: Writes; revs: Revs } | { refusal: Refusal }> {
+  const writes: Writes = new Map();
+  const revs: Revs = {};
+  const latest = async (kind: RecordKind, id: string): Promise<AnyRecord | undefined> => {
+    const path = recordPath(ownerId, kind, id);
+    return writes.get(path) ?? earlier.get(path) ?? parseStored(kind, await read(path)) ?? undefined;
+  };
+  const access: Access = {
+    actorId,
+    ownerId,
+    liveRecord: (kind, id) => latest(kind, id).then((record) => (record?.deleted ? undefined : record)),
+    group: async (id) =>
+      idSchema.safeParse(id).success
+        ? coachGroupSchema.safeParse(await read(`coachGroups/${id}`)).data
+        : undefined,
+  };
+
+  for (const change of changes) {
+    const path = recordPath(ownerId, change.kind, change.id);
+    if (!(await mayAttempt(access, change))) return { refusal: DENIED };
+    const before = await latest(change.kind, change.id);
+    if (!before && (await read(path))) return { refusal: DAMAGED };
+
+    const result = applyChecked(before, change, { ownerId, updatedBy: actorId, updatedAt: 0 });
+    if ('refusal' in result) return result;
+    const after = result.record;
+    if (!after || after === before) continue;
+    if (new TextEncoder().encode(JSON.stringify(after)).length > LIMITS.recordBytes)
+      return { refusal: TOO_LARGE };
+    if (!(await mayResultIn(access, change.kind, before?.deleted ? undefined : before, after))) {
+      return { refusal: OUTSIDE_GROUP };
+    }
+    const rev = (revs[recordKey(change.kind, change.id)] ??= after.rev + 1);
+    writes.set(path, { ...after, rev });
+  }
+  return { writes, revs };
+}
+
+/**
+ * Applies edits in order, each whole or not at all. A receipt is written with each, so an edit that
+ * is sent again after a lost acknowledgement changes nothing.
+ */
+export async function commitEdits(
+  transaction: Transaction,
+  actorId: string,
+  edits: readonly Edit[],
+  now: number,
+): Promise<EditOutcome[]> {
+  const read = await prefetch(transaction, pathsRead(actorId, edits));
+  const writes: Writes = new Map();
+  const receipts = new Map<string, Revs>();
+  const outcomes: EditOutcome[] = [];
+
+  for (const edit of edits) {
+    const receiptPath = recordPath(actorId, 'receipts', edit.id);
+    const receipt = receipts.get(receiptPath) ?? ((await read(receiptPath))?.revs as Revs | undefined);
+    if (receipt) {
+      outcomes.push({ editId: edit.id, revs: receipt });
+      continue;
+    }
+    const result = await tryEdit(edit, actorId, read, writes);
+    if ('refusal' in result) {
+      outcomes.push({ editId: edit.id, refusal: result.refusal });
+      continue;
+    }
+    result.writes.forEach((record, path) => writes.set(path, record));
+    receipts.set(receiptPath, result.revs);
+    outcomes.push({ editId: edit.id, revs: result.revs });
+  }
+
+  // Firestore takes no read after a write, so nothing is written until every edit has been tried.
+  for (const [path, record] of writes) {
+    const stored = await read(path);
+    const changed = Object.entries(record).filter(([field, value]) => !isEqual(stored?.[field], value));
+    if (stored && !record.deleted) transaction.update(path, Object.fromEntries(changed));
+    else transaction.set(path, record);
+  }
+  receipts.forEach((revs, path) =>
+    transaction.set(path, { revs, expiresAt: new Date(now + RECEIPT_LIFETIME_MS) }),
+  );
+  return outcomes;
+}
+
+/** The receipts and records that committing these edits has to read. */
+export function pathsRead(actorId: string, edits: readonly Edit[]): string[] {
+  const paths = edits.flatMap((edit) => [
+    recordPath(actorId, 'receipts', edit.id),
+    ...edit.changes.map(({ kind, id }) => recordPath(edit.ownerId, kind, id)),
+  ]);
+  return [...new Set(paths)];
+}
