@@ -1,0 +1,74 @@
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { deleteAll, drainQuery, nextRevision, readRecord, readRecords } from '@/backend/records';
+import { type CascadingKind, FIELD_SCHEMAS, SEASON_PART_KINDS } from '@/types/records';
+import { collectionPath } from '@/utils/edits/records';
+
+type Cascade = (db: Firestore, ownerId: string, id: string) => Promise<unknown>;
+
+/** A practice and its plan share an id, and its answers are kept while either is. */
+const dropUnusedAttendance: Cascade = async (db, ownerId, id) => {
+  const holders = await Promise.all([
+    readRecord(db, ownerId, 'plans', id),
+    readRecord(db, ownerId, 'events', id),
+  ]);
+  if (holders.some(Boolean)) return;
+  await deleteAll(db.collection(collectionPath(ownerId, 'attendance')).where('planId', '==', id));
+};
+
+const clearSeason: Cascade = async (db, ownerId, seasonId) => {
+  const inSeason = (collection: Parameters<typeof collectionPath>[1]) =>
+    db.collection(collectionPath(ownerId, collection)).where('seasonId', '==', seasonId);
+
+  await deleteAll(
+    db.collection('teamLinks').where('ownerId', '==', ownerId).where('seasonId', '==', seasonId),
+  );
+  await drainQuery(inSeason('plans'), (batch, { ref }) =>
+    batch.update(ref, { seasonId: null, ...nextRevision(ownerId) }),
+  );
+  for (const kind of SEASON_PART_KINDS) {
+    const stripped = Object.fromEntries(
+      Object.keys(FIELD_SCHEMAS[kind].shape).map((field) => [field, FieldValue.delete()]),
+    );
+    await drainQuery(inSeason(kind), (batch, { ref }) =>
+      batch.update(ref, { ...stripped, deleted: true, ...nextRevision(ownerId) }),
+    );
+  }
+
+  const answers = await inSeason('attendance').select('planId').get();
+  const plans = await readRecords(
+    db,
+    ownerId,
+    'plans',
+    answers.docs.map((answer) => answer.get('planId')),
+  );
+  const planned = new Set(plans.map((plan) => plan.id));
+  await drainQuery(inSeason('attendance'), (batch, answer) =>
+    planned.has(answer.get('planId'))
+      ? batch.update(answer.ref, { seasonId: null })
+      : batch.delete(answer.ref),
+  );
+};
+
+const CASCADES: Record<CascadingKind, Cascade> = {
+  plans: (db, ownerId, id) => {
+    const codes = db.collection('shareCodes').where('createdBy', '==', ownerId).where('planId', '==', id);
+    return Promise.all([
+      drainQuery(codes.where('active', '==', true), (batch, { ref }) => batch.update(ref, { active: false })),
+      dropUnusedAttendance(db, ownerId, id),
+    ]);
+  },
+  athletes: (db, ownerId, id) =>
+    deleteAll(db.collection(collectionPath(ownerId, 'attendance')).where('athleteId', '==', id)),
+  events: dropUnusedAttendance,
+  seasons: clearSeason,
+};
+
+/** Clears up after a deleted record. It is safe to repeat, and leaves alone a record that has been restored. */
+export async function cascadeDelete(
+  db: Firestore,
+  ownerId: string,
+  kind: CascadingKind,
+  id: string,
+): Promise<void> {
+  if (!(await readRecord(db, ownerId, kind, id))) await CASCADES[kind](db, ownerId, id);
+}
