@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { ADVANCED_COURSES } from '@/content/courses/catalogue/advanced';
 import { FOUNDATION_COURSES } from '@/content/courses/catalogue/foundation';
 import { INTERMEDIATE_COURSES } from '@/content/courses/catalogue/intermediate';
 import type { LessonOutline } from '@/content/courses/catalogue/outline';
 import { countWords } from '@/content/courses/word-count';
 import type { Course, Lesson } from '@/types/content';
 
-const CATALOGUE = [...FOUNDATION_COURSES, ...INTERMEDIATE_COURSES];
+const CATALOGUE = [...FOUNDATION_COURSES, ...INTERMEDIATE_COURSES, ...ADVANCED_COURSES];
 const COURSES_FOLDER = join('content', 'courses');
 
 /** A slow pace, since the reader stops to follow a worked example. */
