@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
 import { assertFileSize, ImportError, isText, textOf } from '@/utils/import/source';
-import { HEADER_SEARCH_ROWS, type HeaderScore } from '@/utils/import/table';
+import { findHeader, HEADER_SEARCH_ROWS, type HeaderScore, mostly } from '@/utils/import/table';
 import type { ImportSource, Sheet, TableRow } from '@/utils/import/types';
-import { tidy } from '@/utils/import/words';
+import { LONGEST_VALUE, tidy } from '@/utils/import/words';
 
 /** In the order that settles a tie: a comma is as often part of a value. */
 const SEPARATORS = ['\t', ';', ',', '|'];
@@ -11,7 +11,7 @@ const MINUTE_MS = 60_000;
 
 /** Also drops what exports put around a value to keep it text: `'=name` and `="00"`. */
 const cleanCell = (cell: string): string =>
-  tidy(cell)
+  tidy(cell.slice(0, LONGEST_VALUE))
     .replace(/^'(?=[=+\-@\d])/, '')
     .replace(/^=?"([^"]*)"$/, '$1');
 
@@ -38,8 +38,30 @@ function chooseSeparator(text: string, score: HeaderScore): string {
   return trials.sort((a, b) => b.headings - a.headings || b.rows - a.rows || a.rank - b.rank)[0]!.delimiter;
 }
 
+/** A row wider than its header has a typed comma in a value, as in `Chen, Maya,7`. The space gives it away. */
+function rejoinTypedCommas(grid: string[][], score: HeaderScore): string[][] {
+  const top = toRows(grid.slice(0, HEADER_SEARCH_ROWS));
+  const width = top[findHeader(top, score)]?.cells.length ?? 0;
+  if (width < 2) return grid;
+  return grid.map((cells) => {
+    if (cells.length <= width) return cells;
+    const joined: string[] = [];
+    for (const cell of cells)
+      joined.push(cell.startsWith(' ') && joined.length > 0 ? `${joined.pop()},${cell}` : cell);
+    return joined.length === width ? joined : cells;
+  });
+}
+
+/** Text copied from a PDF or an email lines its columns up with spaces. */
+function withTabs(text: string): string {
+  const lines = text.split('\n', HEADER_SEARCH_ROWS).filter((line) => line.trim());
+  return mostly(lines, (line) => /[^\s.)•] {2,}\S/.test(line) && !/[\t;,|]/.test(line))
+    ? text.replace(/^ +/gm, '').replace(/ {2,}/g, '\t')
+    : text;
+}
+
 function readDelimited(raw: string, score: HeaderScore): Sheet {
-  const text = raw.replace(/^"?sep=."?$/im, '');
+  const text = withTabs(raw.replace(/^"?sep=."?$/im, ''));
   const delimiter = chooseSeparator(text, score);
   // A quote opens a value only straight after the separator, where people type a space.
   const snug = text.replace(new RegExp(`([${delimiter}]) +"(?=[^"\\n${delimiter}])`, 'g'), '$1"');
@@ -51,7 +73,7 @@ function readDelimited(raw: string, score: HeaderScore): Sheet {
     );
   }
   const isProse = delimiter === ',' && !/,[^\s,]/.test(text);
-  return { name: '', rows: toRows(data), isProse };
+  return { name: '', rows: toRows(delimiter === ',' ? rejoinTypedCommas(data, score) : data), isProse };
 }
 
 function workbookCell(value: CellValue | null): string {

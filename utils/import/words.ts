@@ -1,3 +1,6 @@
+/** More than any field that we keep can hold. Cutting a value here bounds the work of matching patterns in it. */
+export const LONGEST_VALUE = 500;
+
 /** Lower case with no accents. */
 export function unaccent(text: string): string {
   return text
@@ -28,7 +31,9 @@ export function wordSet(words: string): ReadonlySet<string> {
 
 /** What people type in a cell that has no value yet. */
 export function isPlaceholder(text: string): boolean {
-  return /^(|tb[acd]|t b [acd]|n a|none|null|nan|unknown|to be (announced|confirmed|determined|decided))$/.test(
+  // In these letter cases only: Nan and Na are names.
+  if (/^(NaN|nan|NA)$/.test(text)) return true;
+  return /^(|tb[acd]|t b [acd]|n a|none|null|unknown|to be (announced|confirmed|determined|decided))$/.test(
     foldWords(text),
   );
 }

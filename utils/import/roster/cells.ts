@@ -47,7 +47,7 @@ export function couldBeName(cell: string): boolean {
 }
 
 /** Also a spreadsheet's error, such as #REF!. */
-const isBlank = (cell: string): boolean => isPlaceholder(cell) || /^(NA|#[A-Z/0]+[!?])$/.test(cell);
+const isBlank = (cell: string): boolean => isPlaceholder(cell) || /^#[A-Z/0]+[!?]$/.test(cell);
 
 /** `#7` and `7.0` are 7; `00` and `07` stay as they are, since they are other shirts than 0 and 7. */
 export function cleanJersey(cell: string): string {

@@ -2,6 +2,7 @@ import {
   couldBeName,
   isJersey,
   isPosition,
+  isSuffix,
   mentionsGuardian,
   parseNameCell,
 } from '@/utils/import/roster/cells';
@@ -19,6 +20,7 @@ type Candidate = Heading & { readonly index: number };
 
 export const NO_NAME_COLUMN =
   "No column of athletes' names was found. Choose the column, or give it the heading “Name”.";
+const SURNAME_PARTICLE = /^(de|del|da|di|dos|la|le|van|von) /i;
 const NO_NAME = { name: null, firstName: null, lastName: null };
 
 const twoNameColumns = (first: number, second: number): string =>
@@ -120,10 +122,13 @@ export function mapByValues(rows: readonly TableRow[], isProse: boolean): Mappin
   };
   if (first === undefined) return { mapping, problem: NO_NAME_COLUMN };
 
-  const isFullName = (cell: string): boolean => parseNameCell(cell, true).name.includes(' ');
+  const isFullName = (cell: string): boolean =>
+    parseNameCell(cell, true)
+      .name.split(' ')
+      .filter((word) => !isSuffix(word)).length > 1;
   const next = others.find((column) => column === first + 1 && !codes.includes(column));
   const isHalved = (row: TableRow): boolean =>
-    !isFullName(cellAt(row, first)) || (isProse && !isFullName(cellAt(row, next)));
+    !isFullName(cellAt(row, first)) || SURNAME_PARTICLE.test(cellAt(row, first));
   if (
     next !== undefined &&
     mostly(

@@ -11,7 +11,7 @@ const HEADINGS = {
   month: 'month monat mois mes',
   year: 'year jahr annee ano',
   start: `starttime start starts startdatetime startsat kickoff kickofftime ko kotime tipoff faceoff gametime matchtime
-    eventtime time times localtime timeslot begin begins from uhrzeit anstoss anstoß anpfiff beginn startzeit zeit von
+    eventtime time times localtime timeslot when begin begins from uhrzeit anstoss anstoß anpfiff beginn startzeit zeit von
     heure heurededebut horaire debut hora horario inicio ora orario inizio tijd aanvang tid 時間 时间 время`,
   end: 'endtime end ends enddatetime endsat finish finishtime until to ende endzeit bis fin heuredefin horafin fim fine einde eindtijd',
   endDate: 'enddate lastday enddatum datedefin fechafin einddatum',

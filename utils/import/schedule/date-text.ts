@@ -40,6 +40,9 @@ const WEEKDAYS = [
 const FILLER = /^(st|nd|rd|er|o|of|the|de|del|le|el|den|feira|at|um|a|as|om|las|alle|from)$/;
 const TIME_START =
   /(?:^|[ ,@]|(?<=\d)t)(\d{1,2}(?::\d\d|h(?:\d\d|\b)|(?:\.\d\d)?(?: ?- ?\d{1,2}(?:[:.]\d\d)?)? ?(?:[ap]\.?m\b|uhr))|(?<=\d{4},? )\d{1,2}\.\d\d(?![.\d])|noon\b|tb[acd]\b|all day)/;
+/** Two digits are a year in 14/3/27 and 14-Mar-27, but a second day in "Mar 13, 14". */
+const SHORT_YEAR = /\d([^\d]+)\d{1,2}\1\d\d$|\d\D*[a-z]{3}\W*\d\d$|['’]\d\d$/;
+const LONGEST_RANGE = 100;
 const EXCEL_EPOCH = '1899-12-30';
 
 export const isRealDate = (date: string): boolean =>
@@ -60,7 +63,10 @@ export function weekdayNamed(text: string): number | null {
 
 /** Parts "Sat 14 Mar, 6:30pm" into its date and its time, either of which may be empty. */
 export function splitDateAndTime(cell: string): { date: string; time: string } {
-  const plain = unaccent(cell).replace(/[‐-―−]/g, '-');
+  // With its seconds, the offset in 2027-03-14T15:00-07:00 can't be taken for the end of a range.
+  const plain = unaccent(cell)
+    .replace(/[‐-―−]/g, '-')
+    .replace(/(\dt\d\d:\d\d)-/, '$1:00-');
   const isSerial = /^[3-6]\d{4}([.,]\d+)?$/.test(plain);
   const text = isSerial
     ? plusMinutes(EXCEL_EPOCH, Math.round(Number(plain.replace(',', '.')) * 24 * 60))
@@ -95,6 +101,7 @@ function parseDate(text: string): WrittenDate | null {
   const parts = startsWithYear ? [...numbers].reverse() : numbers;
   if (monthAt >= 0) parts.splice(1, 0, String(monthNamed(words[monthAt]!)));
   const [first, second, year] = parts;
+  if (year?.length === 2 && !SHORT_YEAR.test(text)) return null;
   if (!first || !second || first.length > 2 || second.length > 2 || parts.length > 3) return null;
   return {
     first: Number(first),
@@ -105,21 +112,24 @@ function parseDate(text: string): WrittenDate | null {
   };
 }
 
-/** One date, or the two ends of "14-15 Mar", "Mar 14-15" or "30/03/2027 - 01/04/2027". Empty if it is neither. */
+/** The two ends of a range that names its month once: "Sat 13 - Sun 14 Mar", "Mar 13-14" or "3/13-14". */
+function shareMonth(text: string): string[] {
+  const match =
+    /^(\D*|\d{1,2}\/)(\d{1,2})(?:st|nd|rd|th|\.)? ?(?:-|&|to|and|\/(?=\d+\D? [a-z]{3})) ?([a-z]+\.? )?(\d{1,2})(?![\d-])(.*)$/.exec(
+      text,
+    );
+  const [, before = '', from, weekday, to, after] = match ?? [];
+  const namesSecondMonth = monthNamed(weekday?.replace(/\W/g, '') ?? '') !== null;
+  if (!match || before.endsWith('-') || namesSecondMonth) return [];
+  return [`${before}${from}${after}`, `${weekday ?? before}${to}${after}`];
+}
+
+/** One date, or the two ends of a range such as "30/03/2027 - 01/04/2027". Empty if it is neither. */
 export function parseDates(text: string): WrittenDate[] {
-  const [, before = '', from, to, after = ''] =
-    /^([^\d]*)(\d{1,2})(?:st|nd|rd|th|\.)? ?(?:-|&|to) ?(\d{1,2})(?![\d-])(.*)$/.exec(text) ?? [];
-  const sharesMonth = from !== undefined && !before.endsWith('-');
-  const readings = [
-    ...(sharesMonth ? [[`${before}${from}${after}`, `${before}${to}${after}`]] : []),
-    text.split(/ (?:-|to|bis|au|al|&) /),
-    text.split('-'),
-    [text],
-  ];
-  const dates = readings
-    .map((ends) => ends.map(parseDate))
-    .find((ends) => ends.length <= 2 && !ends.includes(null));
-  return (dates ?? []) as WrittenDate[];
+  if (text.length > LONGEST_RANGE) return [];
+  const ranges = [shareMonth(text), text.split(/ (?:-|to|bis|au|al|&) /), text.split('-')];
+  const readings = [...ranges.filter((ends) => ends.length === 2), [text]].map((ends) => ends.map(parseDate));
+  return (readings.find((ends) => !ends.includes(null)) ?? []) as WrittenDate[];
 }
 
 /** `YYYY-MM-DD`, or null if there is no such day. */

@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { assertEventCount } from '@/utils/import/schedule/draft';
 import { calendarClocks, type Clocks, rawText } from '@/utils/import/schedule/ics-times';
 import { ImportError } from '@/utils/import/source';
-import { tidy } from '@/utils/import/words';
+import { LONGEST_VALUE, quote, tidy } from '@/utils/import/words';
 
 /** One VEVENT. */
 export interface Entry {
@@ -15,7 +15,8 @@ export interface Entry {
   readonly isOutdated?: boolean;
 }
 
-export const field = ({ event }: Entry, name: string): string => tidy(rawText(event, name));
+export const field = ({ event }: Entry, name: string): string =>
+  tidy(rawText(event, name).slice(0, LONGEST_VALUE));
 
 function parseCalendars(text: string): ICAL.Component[] {
   // Blank lines, and spaces after BEGIN or END, would make ical.js lose its place without an error.
@@ -28,6 +29,13 @@ function parseCalendars(text: string): ICAL.Component[] {
   if (!/END:VCALENDAR/i.test(body.slice(-200))) {
     throw new ImportError(
       'This calendar is cut short: it has no END:VCALENDAR line. Download or export it again.',
+    );
+  }
+  // ical.js would drop the offset and keep the hour.
+  const offsetLine = /^(?:DTSTART|DTEND)[^\n]{0,200}:\d{8}T\d{6}[+-]\d.*/im.exec(body)?.[0];
+  if (offsetLine) {
+    throw new ImportError(
+      `${quote(offsetLine)} has an offset, which calendar files don't allow. Export it with times in UTC or a named zone.`,
     );
   }
   try {

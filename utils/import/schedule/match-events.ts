@@ -78,10 +78,11 @@ export function matchEvents(
     rows.every(({ importKey }) => knownKeys.has(importKey));
   pair(titleAndDay, ifImported(titleAndDay));
   if (!isRevision) return matches;
-  pair(
-    keyOfRow,
-    keyOfEvent,
-    (candidates, row) => [...candidates].sort((a, b) => daysApart(a, row) - daysApart(b, row))[0],
+  pair(keyOfRow, keyOfEvent, (candidates, row) =>
+    candidates
+      .filter(({ type }) => type !== 'practice')
+      .sort((a, b) => daysApart(a, row) - daysApart(b, row))
+      .at(0),
   );
 
   const starts = rows.map(({ start }) => start).sort();

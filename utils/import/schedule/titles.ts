@@ -2,7 +2,7 @@ import type { ScheduleRow } from '@/utils/import/types';
 import { foldWords, isPlaceholder, tidy } from '@/utils/import/words';
 
 const OFF =
-  'cancell?ed|postponed|ppd|called off|rained out|rain ?out|abgesagt|annul[eé]e?|reporté|cancelad[oa]|aplazad[oa]|adiad[oa]|annullat[oa]|rinviat[oa]|afgelast';
+  'cancell?ed|postponed|ppd|p ?- ?p|called off|rained out|rain ?out|abgesagt|annul[eé]e?|reporté|cancelad[oa]|aplazad[oa]|adiad[oa]|annullat[oa]|rinviat[oa]|afgelast';
 const OFF_STATUS = new RegExp(`^(?:(?:game|match|event|practice) )?(?:${OFF})(?![a-z])`, 'i');
 /** Only as a label on the title: "Make-up for the cancelled game" is on. */
 const OFF_LABEL = new RegExp(
