@@ -57,7 +57,7 @@ module.exports = defineConfig([
   },
   {
     files: CORE.map((folder) => `${folder}/**`),
-    rules: restrictImports(['react', 'react-*', 'expo*', 'firebase*', 'node:*']),
+    rules: restrictImports(['react', 'react-*', 'expo', 'expo-*', 'firebase*', 'node:*']),
   },
   { files: ['lib/**'], rules: restrictImports(['react']) },
   { files: ['dev/**', 'scripts/**', 'test/**', 'content/publish*.ts'], rules: { 'no-console': 'off' } },

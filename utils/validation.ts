@@ -28,3 +28,11 @@ export function parseSettings<Schema extends z.ZodType>(
   const names = result.error.issues.map(({ path }) => path.join('.'));
   throw new Error(`Missing or invalid settings: ${[...new Set(names)].join(', ')}. See docs/settings.md.`);
 }
+
+/** Leaves out what is damaged, so that one bad entry can't take its list down. */
+export function parseEach<Value>(schema: z.ZodType<Value>, entries: readonly unknown[]): Value[] {
+  return entries.flatMap((entry) => {
+    const result = schema.safeParse(entry);
+    return result.success ? [result.data] : [];
+  });
+}

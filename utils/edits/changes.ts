@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { LIMITS } from '@/constants/limits';
 import type { FieldChange, RecordChange } from '@/types/edit';
 import { CASCADING_KINDS, type CascadingKind, type FieldsOf, type RecordKind } from '@/types/records';
@@ -70,4 +71,12 @@ export function inEdits(changes: readonly RecordChange[]): RecordChange[][] {
 /** The server copies a coach's name to their groups. */
 export function changesProfile(change: RecordChange): boolean {
   return change.kind === 'coaches' && change.action === 'update';
+}
+
+/** Only what the coach changed, so that saving a form doesn't undo what another device did meanwhile. */
+export function changedValues<Values extends object>(before: Values, after: Values): Partial<Values> {
+  const changed = Object.entries(after).filter(
+    ([field, value]) => !isEqual(before[field as keyof Values], value),
+  );
+  return Object.fromEntries(changed) as Partial<Values>;
 }

@@ -1,6 +1,7 @@
 import { generateNKeysBetween } from 'fractional-indexing';
 import type { FieldChange } from '@/types/edit';
 import { setFields } from '@/utils/edits/changes';
+import { compareKeys } from '@/utils/sorting';
 
 // A plan's blocks and a drill's steps are maps keyed by id, in which each item holds its own position.
 
@@ -11,10 +12,8 @@ interface Ordered {
 type ItemsField = 'blocks' | 'steps';
 type Items<Item> = Readonly<Record<string, Item>>;
 
-const compare = (first: string, second: string): number => Number(first > second) - Number(first < second);
-
 export function inOrder<Item extends Ordered>(items: Items<Item>): Item[] {
-  return Object.values(items).sort((a, b) => compare(a.order, b.order) || compare(a.id, b.id));
+  return Object.values(items).sort((a, b) => compareKeys(a.order, b.order) || compareKeys(a.id, b.id));
 }
 
 /** The stored map for a list that is already in order. */

@@ -10,8 +10,16 @@ import {
 
 export const recordKey = (kind: RecordKind, id: string): string => `${kind}/${id}`;
 
+export function splitRecordKey(key: string): { kind: RecordKind; id: string } {
+  const [kind, id = ''] = key.split('/');
+  return { kind: kind as RecordKind, id };
+}
+
 /** Everything that a coach owns lies under their profile, so an id can never reach another coach's record. */
-export function collectionPath(ownerId: string, collection: RecordKind | 'attendance' | 'receipts'): string {
+export function collectionPath(
+  ownerId: string,
+  collection: RecordKind | 'attendance' | 'receipts' | 'aiUsage',
+): string {
   return collection === 'coaches' ? 'coaches' : `coaches/${ownerId}/${collection}`;
 }
 
@@ -24,7 +32,7 @@ export function recordPath(
 }
 
 /** Firestore holds `updatedAt` as a Timestamp; everywhere else it is milliseconds. */
-export function withMillis(data: Record<string, unknown>): Record<string, unknown> {
+function withMillis(data: Record<string, unknown>): Record<string, unknown> {
   const stamp = data.updatedAt as { toMillis?: () => number } | undefined;
   return typeof stamp?.toMillis === 'function' ? { ...data, updatedAt: stamp.toMillis() } : data;
 }

@@ -1,0 +1,60 @@
+import { type KeyValueStore, within } from '@/lib/storage/key-value-store';
+import { followContent } from '@/lib/sync/content-feed';
+import type { GroupFeeds } from '@/lib/sync/group-feeds';
+import { type Mirror, OWN_FEED, wholeRecords } from '@/lib/sync/mirror';
+import { followOwnRecords } from '@/lib/sync/own-feeds';
+import type { Server, ServerQuery, Stop } from '@/lib/sync/ports';
+import type { SavedQuery } from '@/lib/sync/saved-queries';
+import type { WorkspaceState } from '@/lib/sync/workspace-state';
+import { CONTENT_SCHEMAS, type ContentKind } from '@/types/content';
+import { coachGroupSchema } from '@/types/group';
+import { RECORD_KINDS } from '@/types/records';
+import { recordPath } from '@/utils/edits/records';
+import { parseEach } from '@/utils/validation';
+
+interface Needs {
+  readonly uid: string;
+  readonly server: Server;
+  readonly cache: KeyValueStore;
+  readonly mirror: Mirror;
+  readonly groupFeeds: GroupFeeds;
+  savedQuery(query: ServerQuery): SavedQuery;
+  publish(state: Partial<WorkspaceState>): void;
+  onReach(isReached: boolean): void;
+}
+
+async function followGroups({ uid, groupFeeds, savedQuery, publish }: Needs): Promise<Stop[]> {
+  const query = savedQuery({ path: 'coachGroups', where: [['memberIds', 'array-contains', uid]] });
+  const onGroups = (): void => {
+    const groups = parseEach(coachGroupSchema, query.result.getState().documents ?? []);
+    publish({ groups });
+    groupFeeds.follow(groups.filter(({ ownerId }) => ownerId !== uid));
+  };
+  await query.restored;
+  onGroups();
+  return [query.result.subscribe(onGroups), query.watch(), () => groupFeeds.stop()];
+}
+
+/** Starts everything that the server pushes to this device. */
+export async function startFeeds(needs: Needs): Promise<Stop[]> {
+  const { uid, server, cache, mirror, publish, onReach } = needs;
+  const stopProfile = server.listen(
+    { path: recordPath(uid, 'coaches', uid) },
+    ({ changed }) => {
+      mirror.accept(OWN_FEED, wholeRecords('coaches', changed));
+      publish({ hasServerAnswered: true });
+      onReach(true);
+    },
+    () => onReach(false),
+  );
+  const others = await Promise.all([
+    followGroups(needs),
+    ...RECORD_KINDS.filter((kind) => kind !== 'coaches').map((kind) =>
+      followOwnRecords(server, mirror, within(cache, 'cursors'), uid, kind),
+    ),
+    ...(Object.keys(CONTENT_SCHEMAS) as ContentKind[]).map((kind) =>
+      followContent(server, within(cache, 'content'), kind, (items) => publish({ [kind]: items })),
+    ),
+  ]);
+  return [stopProfile, ...others.flat()];
+}

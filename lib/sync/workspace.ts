@@ -1,0 +1,150 @@
+import { replaceEqualDeep } from '@tanstack/query-core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { type KeyValueStore, parseJson, within } from '@/lib/storage/key-value-store';
+import { openCoachStorage } from '@/lib/sync/coach-storage';
+import { startFeeds } from '@/lib/sync/feeds';
+import { GroupFeeds } from '@/lib/sync/group-feeds';
+import { Mirror } from '@/lib/sync/mirror';
+import { Outbox } from '@/lib/sync/outbox';
+import type { Server, ServerQuery, Tabs } from '@/lib/sync/ports';
+import { createSavedQueries, type SavedQuery } from '@/lib/sync/saved-queries';
+import { Sender } from '@/lib/sync/sender';
+import { hasArrived, keysTouched, refreshTables } from '@/lib/sync/tables';
+import { INITIAL_STATE, type WorkspaceState } from '@/lib/sync/workspace-state';
+import type { RecordChange, Refusal } from '@/types/edit';
+import type { QueuedEdit } from '@/types/outbox';
+import type { AnyRecord } from '@/types/records';
+import { tryChanges } from '@/utils/edits/try-changes';
+
+/** One coach's data on this device: the mirror with their unsent edits on top. */
+export interface Workspace {
+  readonly uid: string;
+  readonly state: StoreApi<WorkspaceState>;
+  /** Shows the edit at once, stores it and sends it. Its owner is that of the records it changes. */
+  save(changes: RecordChange[], ownerId?: string): Refusal | null;
+  /** Resolves to whether the server has answered every edit made so far. */
+  sendNow(): Promise<boolean>;
+  forget(refused: readonly QueuedEdit[]): void;
+  /** The record as the server last gave it, without unsent edits. */
+  mirrored(key: string): AnyRecord | undefined;
+  savedQuery(query: ServerQuery): SavedQuery;
+  refreshGroupLinks(groupId: string): void;
+  setDeviceValue(key: string, value: unknown): void;
+  hintConnection(isConnected: boolean): void;
+  close(): void;
+  /** For signing out. Unsent edits stay, for when this coach is back. */
+  discardMirror(): Promise<void>;
+}
+
+export async function openWorkspace(
+  uid: string,
+  device: KeyValueStore,
+  server: Server,
+  tabs: Tabs,
+): Promise<Workspace> {
+  const state = createStore(() => INITIAL_STATE);
+  const { cache, kept, discardCache } = openCoachStorage(device, uid);
+  const deviceValues = within(kept, 'device');
+  const savedQuery = createSavedQueries(server, within(cache, 'queries'));
+  const mirror = new Mirror(within(cache, 'records'), (keys) => {
+    show(keys);
+    dropArrived();
+  });
+  const outbox = new Outbox(within(kept, 'outbox'), {
+    onChange: (entries) => show(keysTouched(entries)),
+    onWritten(isStored) {
+      state.setState({ isStorageFull: !isStored });
+      tabs.announce();
+    },
+  });
+  const groupFeeds = new GroupFeeds(server, mirror);
+  const sender = new Sender({ outbox, server, tabs, catchUpWithTabs, onReach });
+
+  function show(keys: readonly string[]): void {
+    state.setState(({ tables, refused }) => ({
+      tables: refreshTables(tables, keys, mirror, outbox.entries, uid),
+      unsentCount: outbox.unsent().length,
+      refused: replaceEqualDeep(
+        refused,
+        outbox.entries.filter(({ delivery }) => delivery.state === 'refused'),
+      ),
+    }));
+  }
+
+  function dropArrived(): void {
+    void outbox.remove(outbox.entries.filter((entry) => hasArrived(entry, mirror, uid)));
+  }
+
+  async function catchUpWithTabs(): Promise<void> {
+    const keys = keysTouched(await outbox.reload());
+    // A tab drops an edit only after storing its result, so that result is there to be read.
+    await mirror.reload(keys);
+    show(keys);
+  }
+
+  function onReach(isOnline: boolean): void {
+    const isBack = isOnline && !state.getState().isOnline;
+    state.setState({ isOnline });
+    if (isOnline) dropArrived();
+    if (!isBack) return;
+    server.reconnect();
+    void sender.sendNow();
+  }
+
+  // The outbox is read first: an edit that another tab drops meanwhile is then in the mirror.
+  await outbox.reload();
+  const [storedValues] = await Promise.all([deviceValues.entries(''), mirror.load()]);
+  state.setState({
+    deviceValues: Object.fromEntries(storedValues.map(([key, text]) => [key, parseJson(text)])),
+  });
+  show([...mirror.keys(), ...keysTouched(outbox.entries)]);
+
+  const stops = [
+    ...(await startFeeds({
+      uid,
+      server,
+      cache,
+      mirror,
+      groupFeeds,
+      savedQuery,
+      publish: state.setState,
+      onReach,
+    })),
+    // Sending too covers a tab that is closed before it gets to.
+    tabs.onAnnouncement(
+      () => void catchUpWithTabs().then(() => outbox.unsent().length > 0 && sender.sendSoon()),
+    ),
+    () => sender.stop(),
+  ];
+  void sender.sendNow();
+
+  return {
+    uid,
+    state,
+    save(changes, namedOwnerId) {
+      if (changes.length === 0) return null;
+      const { tables } = state.getState();
+      const ownerId =
+        namedOwnerId ?? changes.map(({ kind, id }) => tables[kind].get(id)).find(Boolean)?.ownerId ?? uid;
+      const outcome = tryChanges(tables, changes, { ownerId, updatedBy: uid, updatedAt: Date.now() });
+      if ('refusal' in outcome) return outcome.refusal;
+      void outbox.add({ ownerId, changes }, outcome.results);
+      sender.sendSoon();
+      return null;
+    },
+    sendNow: () => sender.sendNow(),
+    forget: (refused) => void outbox.remove(refused),
+    mirrored: (key) => mirror.get(key),
+    savedQuery,
+    refreshGroupLinks: (groupId) => groupFeeds.refreshLinks(groupId),
+    setDeviceValue(key, value) {
+      state.setState((current) => ({ deviceValues: { ...current.deviceValues, [key]: value } }));
+      deviceValues
+        .write([[key, value === undefined ? null : JSON.stringify(value)]])
+        .catch(() => state.setState({ isStorageFull: true }));
+    },
+    hintConnection: onReach,
+    close: () => stops.forEach((stop) => stop()),
+    discardMirror: discardCache,
+  };
+}
