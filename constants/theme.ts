@@ -10,6 +10,7 @@ export const colors = {
   accentWash: 'rgba(255, 215, 0, 0.08)',
   accentWashStrong: 'rgba(255, 215, 0, 0.12)',
   accentOutline: 'rgba(255, 215, 0, 0.15)',
+  accentEdge: 'rgba(255, 215, 0, 0.35)',
   onAccent: '#000000',
   text: '#FFFFFF',
   textSoft: '#A9A9A9',
@@ -65,3 +66,13 @@ export const TOUCH_TARGET = 44;
 
 /** From this width the tab bar is a side rail and editors use two panes. */
 export const WIDE_LAYOUT = 900;
+
+export const INPUT_HEIGHT = 52;
+
+/** Safari zooms the page in on an input whose text is smaller. */
+export const INPUT_FONT_SIZE = 16;
+
+export const TAB_BAR_HEIGHT = 80;
+
+/** The widest that one column of content, and two side by side, may grow. */
+export const contentWidth = { single: 720, double: 1180 } as const;

@@ -1,0 +1,2 @@
+export { AppShell as default } from '@/screens/shell/AppShell';
+export { CrashScreen as ErrorBoundary } from '@/screens/shell/CrashScreen';

@@ -1,0 +1,90 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Logo } from '@/components/shell/Logo';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/components/ui/use-is-wide';
+import { colors, fontSize, radius, shadow, space, TAB_BAR_HEIGHT } from '@/constants/theme';
+
+const TABS: readonly { route: string; label: string; icon: IconName }[] = [
+  { route: 'index', label: 'Home', icon: 'home' },
+  { route: 'plans', label: 'Plans', icon: 'clipboard' },
+  { route: 'season', label: 'Season', icon: 'calendar' },
+  { route: 'connect', label: 'Connect', icon: 'users' },
+  { route: 'learn', label: 'Learn', icon: 'book-open' },
+];
+
+/** A floating capsule on a phone, a side rail on a wide screen. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const isWide = useIsWide();
+  const tabs = TABS.filter(({ route }) => state.routeNames.includes(route)).map(({ route, label, icon }) => {
+    const isActive = state.routes[state.index]?.name === route;
+    const ink = isActive ? 'accent' : 'textSoft';
+    return (
+      <Tappable
+        key={route}
+        role="tab"
+        aria-selected={isActive}
+        onPress={() => navigation.navigate(route)}
+        style={[styles.tab, !isWide && styles.shared]}
+      >
+        <View style={[styles.disc, isActive && styles.activeDisc]}>
+          <Icon name={icon} size={22} color={ink} />
+        </View>
+        <Text variant="strong" color={ink} maxFontSizeMultiplier={1.3} style={styles.label}>
+          {label}
+        </Text>
+      </Tappable>
+    );
+  });
+
+  if (isWide) {
+    return (
+      <View role="navigation" style={[styles.rail, { paddingTop: insets.top + space.lg }]}>
+        <Logo size={44} />
+        <View role="tablist" style={styles.railTabs}>
+          {tabs}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View role="navigation" style={[styles.dock, { bottom: Math.max(insets.bottom, space.gutter) }]}>
+      <View role="tablist" style={styles.capsule}>
+        {tabs}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', left: '4%', right: '4%', alignItems: 'center' },
+  capsule: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: 520,
+    height: TAB_BAR_HEIGHT,
+    paddingHorizontal: space.sm,
+    backgroundColor: colors.card,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: shadow.card,
+  },
+  rail: {
+    alignItems: 'center',
+    gap: space.xl,
+    width: 104,
+    backgroundColor: colors.sunken,
+    borderRightWidth: 1,
+    borderColor: colors.card,
+  },
+  railTabs: { alignSelf: 'stretch', gap: space.gutter },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
+  shared: { flex: 1 },
+  disc: { alignItems: 'center', justifyContent: 'center', width: 42, height: 42, borderRadius: radius.pill },
+  activeDisc: { backgroundColor: colors.accentWashStrong, boxShadow: shadow.glow },
+  label: { fontSize: fontSize.caption },
+});

@@ -1,0 +1,32 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { Notices } from '@/components/ui/Notices';
+import { paperTheme } from '@/components/ui/paper-theme';
+import { colors } from '@/constants/theme';
+import { AccountProvider } from '@/hooks/use-account';
+import { callClient } from '@/hooks/use-call';
+import { STACK_OPTIONS } from '@/screens/shell/stack-options';
+
+const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
+
+export function AppShell(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={callClient}>
+        <AccountProvider>
+          <PaperProvider theme={paperTheme}>
+            <ThemeProvider value={navigationTheme}>
+              <StatusBar style="light" />
+              <Stack screenOptions={STACK_OPTIONS} />
+              <Notices />
+            </ThemeProvider>
+          </PaperProvider>
+        </AccountProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,41 @@
+import { Redirect, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Progress';
+import { MESSAGES } from '@/constants/messages';
+import { useAccount } from '@/hooks/use-account';
+import { useIsOnline, useWorkspace, useWorkspaceState } from '@/hooks/use-workspace';
+import { OnboardingScreen } from '@/screens/account/OnboardingScreen';
+import { STACK_OPTIONS } from '@/screens/shell/stack-options';
+
+function ProfileGate(): ReactNode {
+  const { uid } = useWorkspace();
+  const hasProfile = useWorkspaceState((state) => state.tables.coaches.has(uid));
+  return hasProfile ? <Stack screenOptions={STACK_OPTIONS} /> : <WithoutProfile />;
+}
+
+function WithoutProfile(): ReactNode {
+  const hasServerAnswered = useWorkspaceState((state) => state.hasServerAnswered);
+  const isOnline = useIsOnline();
+  if (hasServerAnswered) return <OnboardingScreen />;
+  if (isOnline) return <Spinner label="Fetching your plans" />;
+  return (
+    <EmptyState
+      icon="wifi-off"
+      title={MESSAGES.offline}
+      message="This device hasn't got your plans yet. They'll load as soon as you're connected."
+    />
+  );
+}
+
+/** Guards every screen that needs a signed-in coach with a profile. */
+export function CoachGate(): ReactNode {
+  const account = useAccount();
+  if (account.status === 'failed') throw account.error;
+  if (account.status === 'starting') return null;
+  return account.status === 'signedIn' ? (
+    <ProfileGate key={account.workspace.uid} />
+  ) : (
+    <Redirect href="/sign-in" />
+  );
+}

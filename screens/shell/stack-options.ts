@@ -1,0 +1,1 @@
+export const STACK_OPTIONS = { headerShown: false, animation: 'fade', animationDuration: 200 } as const;
