@@ -5,7 +5,12 @@ const project = (name, options = {}) => ({
   extends: true,
   test: { name, include: [`test/${name}/**/*.test.ts`], ...options },
 });
-const onEmulators = { testTimeout: 90_000, hookTimeout: 90_000, fileParallelism: false };
+const onEmulators = {
+  testTimeout: 90_000,
+  hookTimeout: 90_000,
+  fileParallelism: false,
+  globalSetup: 'test/support/emulator-setup.ts',
+};
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },

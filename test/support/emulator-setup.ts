@@ -1,0 +1,1 @@
+export { ensureEmulators as default } from '@/test/support/servers';
