@@ -13,6 +13,7 @@ import {
 import * as logger from 'firebase-functions/logger';
 import { accountHandlers } from '@/backend/account/handlers';
 import { aiHandlers } from '@/backend/ai/handlers';
+import { attendanceHandlers } from '@/backend/attendance/handlers';
 import { asCoach, callerAddress } from '@/backend/caller';
 import type { CoachContext, Handlers, PublicContext, Services } from '@/backend/context';
 import { editHandlers } from '@/backend/edits/handlers';
@@ -28,6 +29,7 @@ const HANDLERS: Handlers<typeof CALLABLES> = {
   ...editHandlers,
   ...aiHandlers,
   ...sharingHandlers,
+  ...attendanceHandlers,
   ...groupHandlers,
   ...accountHandlers,
 };

@@ -1,5 +1,6 @@
 import { FieldPath, type Firestore, type Query, type Transaction } from 'firebase-admin/firestore';
 import { randomCode, unusedCode } from '@/backend/codes';
+import type { CoachContext } from '@/backend/context';
 import { deleteAll, drainQuery, nextRevision, readRecord } from '@/backend/records';
 import { refuse } from '@/backend/refuse';
 import { type CoachGroup, coachGroupSchema } from '@/types/group';
@@ -7,6 +8,7 @@ import { SHAREABLE_KINDS } from '@/types/records';
 import { INVITE_CODE_LENGTH } from '@/utils/codes';
 import { coachName } from '@/utils/coach-name';
 import { collectionPath } from '@/utils/edits/records';
+import type { Home } from '@/utils/plan/link-drill';
 
 export function groupsOf(db: Firestore, uid: string): Query {
   return db.collection('coachGroups').where('memberIds', 'array-contains', uid);
@@ -31,6 +33,13 @@ export async function refreshMemberName(db: Firestore, uid: string): Promise<voi
 export function requireMember(stored: unknown, uid: string): CoachGroup {
   const group = coachGroupSchema.safeParse(stored).data;
   return group?.memberIds.includes(uid) ? group : refuse('denied', "You're not in this coach group.");
+}
+
+/** Whether the caller owns this plan, drill or season, or is in the group that it is shared with. */
+export async function mayRead({ db, uid }: CoachContext, record: Home | undefined): Promise<boolean> {
+  if (!record?.groupId || record.ownerId === uid) return record?.ownerId === uid;
+  const group = coachGroupSchema.safeParse((await db.doc(`coachGroups/${record.groupId}`).get()).data()).data;
+  return group?.ownerId === record.ownerId && group.memberIds.includes(uid);
 }
 
 /** Gives the group a new invite code and ends any other. It reads, so it comes before other writes. */

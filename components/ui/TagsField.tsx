@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { tagsSchema } from '@/types/fields';
 import { capitalize } from '@/utils/format';
+import { toggled } from '@/utils/lists';
 
 /** Suggested tags to tap, and room for the coach's own. Tags are kept in lower case. */
 export function TagsField({
@@ -32,9 +33,7 @@ export function TagsField({
             key={tag}
             label={capitalize(tag)}
             chosen={value.includes(tag)}
-            onPress={() =>
-              onChange(value.includes(tag) ? value.filter((other) => other !== tag) : [...value, tag])
-            }
+            onPress={() => onChange(toggled(value, tag))}
           />
         ))}
         {typed === null && <Chip label="Your own" icon="plus" onPress={() => setTyped('')} />}

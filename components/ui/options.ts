@@ -1,5 +1,5 @@
 import { capitalize } from '@/utils/format';
-import { sortedByName } from '@/utils/sorting';
+import { sortedByName } from '@/utils/lists';
 
 export interface Option<Value> {
   readonly value: Value;

@@ -18,10 +18,11 @@ export async function connectAdmin({ ports, folder }: Stack): Promise<Admin> {
   process.env.METADATA_SERVER_DETECTION = 'none';
   process.env.FIRESTORE_EMULATOR_HOST = `${HOST}:${ports.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${HOST}:${ports.auth}`;
-  const { initializeApp } = await import('firebase-admin/app');
+  const { getApps, initializeApp } = await import('firebase-admin/app');
   const { getAuth } = await import('firebase-admin/auth');
   const { getFirestore } = await import('firebase-admin/firestore');
-  const app = initializeApp({ projectId: PROJECT_ID }, folder);
+  const app =
+    getApps().find(({ name }) => name === folder) ?? initializeApp({ projectId: PROJECT_ID }, folder);
   return { db: getFirestore(app), auth: getAuth(app) };
 }
 

@@ -7,7 +7,7 @@ import { useOwnRecords } from '@/hooks/use-records';
 import { LocationSheet } from '@/screens/location/LocationSheet';
 import { SyncMark } from '@/screens/sync/SyncMark';
 import type { Location } from '@/types/records';
-import { sortedByName } from '@/utils/sorting';
+import { sortedByName } from '@/utils/lists';
 
 export function LocationsScreen(): ReactNode {
   const locations = sortedByName(useOwnRecords('locations'));

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import { accountCallables } from '@/types/callables/account';
 import { aiCallables } from '@/types/callables/ai';
+import { attendanceCallables } from '@/types/callables/attendance';
 import { editCallables } from '@/types/callables/edits';
 import { groupCallables } from '@/types/callables/groups';
 import { sharingCallables } from '@/types/callables/sharing';
@@ -9,6 +10,7 @@ export const CALLABLES = {
   ...editCallables,
   ...aiCallables,
   ...sharingCallables,
+  ...attendanceCallables,
   ...groupCallables,
   ...accountCallables,
 };

@@ -1,7 +1,7 @@
 import { generateNKeysBetween } from 'fractional-indexing';
 import type { FieldChange } from '@/types/edit';
 import { setFields } from '@/utils/edits/changes';
-import { compareKeys } from '@/utils/sorting';
+import { compareKeys } from '@/utils/lists';
 
 // A plan's blocks and a drill's steps are maps keyed by id, in which each item holds its own position.
 
