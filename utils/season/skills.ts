@@ -1,0 +1,63 @@
+import type { RecordChange } from '@/types/edit';
+import type { SkillRating } from '@/types/records';
+import type { SkillCategory } from '@/types/season';
+import { upsertRecord } from '@/utils/edits/changes';
+import { capitalize } from '@/utils/format';
+import { stableId } from '@/utils/ids';
+import { groupBy, sortedByKey, sortedByName } from '@/utils/lists';
+import { focusTagsOf } from '@/utils/sport';
+
+export type Skill = Pick<SkillRating, 'name' | 'category'>;
+
+/** A skill has no record of its own: it is the ratings that share a name. */
+export interface TrackedSkill extends Skill {
+  readonly latest: SkillRating;
+  /** Oldest first. */
+  readonly history: readonly SkillRating[];
+}
+
+const USUAL_ABILITIES = ['speed', 'agility', 'conditioning'];
+const ABILITY = /speed|agility|conditioning|coordination|strength|mobility|footwork/;
+const TACTIC =
+  /defen|offense|transition|possession|set pieces|team|breakouts|forecheck|support|communication/;
+
+/** "Passing" and " passing" are one skill. */
+export const skillKey = (name: string): string => name.trim().normalize().toLowerCase();
+
+/** One rating per skill per date: every device writes the same record, and the later write wins. */
+export function rateSkill(
+  seasonId: string,
+  { name, category }: Skill,
+  date: string,
+  rating: number,
+): RecordChange[] {
+  const id = stableId(seasonId, skillKey(name), date);
+  return upsertRecord('ratings', id, { seasonId, name: name.trim(), category, date, rating });
+}
+
+/** The skills in one season's ratings, by name. */
+export function trackedSkills(ratings: readonly SkillRating[]): TrackedSkill[] {
+  const byDate = sortedByKey(ratings, ({ date }) => date);
+  const skills = Array.from(groupBy(byDate, ({ name }) => skillKey(name)).values(), (history) => {
+    const latest = history.at(-1)!;
+    return { name: latest.name, category: latest.category, latest, history };
+  });
+  return sortedByName(skills);
+}
+
+export function ratingOn({ history }: TrackedSkill, date: string): SkillRating | undefined {
+  return history.findLast((rating) => rating.date === date);
+}
+
+function categoryOfTag(tag: string): SkillCategory {
+  if (ABILITY.test(tag)) return 'athletic';
+  return TACTIC.test(tag) ? 'tactic' : 'skill';
+}
+
+/** They are named after the sport's focus tags, so that planned minutes line up with ratings. */
+export function suggestedSkills(sport: string, tracked: readonly Skill[] = []): Skill[] {
+  const taken = new Set(tracked.map(({ name }) => skillKey(name)));
+  return [...new Set([...focusTagsOf(sport), ...USUAL_ABILITIES])]
+    .filter((tag) => !taken.has(tag))
+    .map((tag) => ({ name: capitalize(tag), category: categoryOfTag(tag) }));
+}
