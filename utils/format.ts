@@ -33,3 +33,8 @@ export function countOf(count: number, singular: string, plural: string = `${sin
 export function capitalize(words: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
+
+/** "6:00 PM · 60 min · Main gym", leaving out what is blank. */
+export function joinFacts(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

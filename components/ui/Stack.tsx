@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { space } from '@/constants/theme';
+
+const NARROWEST_FIELD = 150;
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -32,9 +34,21 @@ export function Row({
   );
 }
 
+/** Two fields side by side, or one above the other where there is no room. */
+export function Pair({ children: [first, second] }: { children: [ReactNode, ReactNode] }): ReactNode {
+  const half = [styles.half, { flexBasis: NARROWEST_FIELD * useWindowDimensions().fontScale }];
+  return (
+    <Row top wrap gap="snug">
+      <View style={half}>{first}</View>
+      <View style={half}>{second}</View>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1, minWidth: 0 },
+  half: { flexGrow: 1, minWidth: 0 },
   wrap: { flexWrap: 'wrap' },
   top: { alignItems: 'flex-start' },
 });

@@ -2,7 +2,14 @@ import type { StarterDrill } from '@/types/content';
 import type { RecordChange } from '@/types/edit';
 import type { Block, PlanFields } from '@/types/plan';
 import type { Drill, Plan, Season, Tables } from '@/types/records';
-import { changedValues, changeRecord, ifPresent, setFields, updateRecord } from '@/utils/edits/changes';
+import {
+  changedValues,
+  changeRecord,
+  createRecord,
+  ifPresent,
+  setFields,
+  updateRecord,
+} from '@/utils/edits/changes';
 import { inOrder, insertItem, keyedInOrder } from '@/utils/edits/ordered-items';
 import { fieldsOf } from '@/utils/edits/records';
 import { newId } from '@/utils/ids';
@@ -59,7 +66,7 @@ export function addDrillBlock(
 }
 
 /** The same blocks with new ids, and no record of how they went. */
-export function copyBlocks(blocks: PlanFields['blocks']): PlanFields['blocks'] {
+function copyBlocks(blocks: PlanFields['blocks']): PlanFields['blocks'] {
   return keyedInOrder(inOrder(blocks).map((block) => ({ ...block, id: newId(), actualMinutes: null })));
 }
 
@@ -87,4 +94,35 @@ export function seasonDefaults({
   rosterGroupIds,
 }: Season): Partial<PlanFields> {
   return { seasonId: id, groupId, sport, ageGroup, rosterGroupIds };
+}
+
+/** Creates a plan with another's blocks. Drills that its home can't reach are copied in. */
+export function createFromCopy(
+  source: Plan,
+  { id, ownerId }: Pick<Plan, 'id' | 'ownerId'>,
+  fields: PlanFields,
+  uid: string,
+  drills: Tables['drills'],
+): RecordChange[] {
+  const used = linkedDrillIds(source).flatMap((drillId) => drills.get(drillId) ?? []);
+  const links = new Map(
+    used.map((drill) => [drill.id, linkDrill(drill, { ownerId, groupId: fields.groupId }, uid, drills)]),
+  );
+  const relinked = <User extends { drillId: string | null }>(user: User): User => ({
+    ...user,
+    drillId: links.get(user.drillId ?? '')?.drillId ?? null,
+  });
+  const blocks = inOrder(copyBlocks(source.blocks)).map((block) =>
+    relinked({ ...block, stations: block.stations?.map(relinked) ?? null }),
+  );
+  const focusTags = fields.focusTags.length > 0 ? fields.focusTags : source.focusTags;
+  return [
+    ...[...links.values()].flatMap(({ changes }) => changes),
+    createRecord('plans', id, {
+      ...fields,
+      title: fields.title || source.title,
+      focusTags,
+      blocks: keyedInOrder(blocks),
+    }),
+  ];
 }

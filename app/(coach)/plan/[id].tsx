@@ -1,0 +1,1 @@
+export { PlanEditorScreen as default } from '@/screens/plan/PlanEditorScreen';

@@ -1,0 +1,106 @@
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+import { DiagramView } from '@/components/diagram/DiagramView';
+import { Icon } from '@/components/ui/Icon';
+import { Stepper } from '@/components/ui/Stepper';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { LIMITS } from '@/constants/limits';
+import { blockKindColors, colors, radius, space, TOUCH_TARGET } from '@/constants/theme';
+import type { Block } from '@/types/plan';
+import type { Drill } from '@/types/records';
+import { inOrder } from '@/utils/edits/ordered-items';
+import { formatTime, joinFacts } from '@/utils/format';
+import { blockTitle, intensityName } from '@/utils/plan/blocks';
+
+const THUMBNAIL = 40;
+
+interface Props {
+  block: Block;
+  startTime: string;
+  drill: Drill | undefined;
+  onOpen: (blockId: string) => void;
+  onMinutes: (blockId: string, minutes: number) => void;
+}
+
+export const BlockRow = memo(function BlockRow({
+  block,
+  startTime,
+  drill,
+  onOpen,
+  onMinutes,
+}: Props): ReactNode {
+  const drag = useReorderableDrag();
+  const title = blockTitle(block);
+  return (
+    <View testID="block" style={styles.row}>
+      <View style={[styles.stripe, { backgroundColor: blockKindColors[block.kind] }]} />
+      {/* Hidden from the keyboard and screen readers, which move a block from its sheet. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="drag-handle"
+        onPressIn={drag}
+        style={[styles.handle, ownsItsTouches]}
+      >
+        <Icon name="menu" size={16} color="textFaint" />
+      </Pressable>
+      <Tappable onPress={() => onOpen(block.id)} style={styles.main}>
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" numberOfLines={1}>
+            {joinFacts(
+              formatTime(startTime),
+              block.stations && `${block.stations.length} stations`,
+              intensityName(block.intensity),
+              block.notes.trim(),
+            )}
+          </Text>
+        </View>
+        {drill && (
+          <DiagramView
+            court={drill.court}
+            step={inOrder(drill.steps)[0]}
+            maxWidth={THUMBNAIL}
+            maxHeight={THUMBNAIL}
+          />
+        )}
+      </Tappable>
+      <Stepper
+        compact
+        label={`Minutes for ${title}`}
+        min={1}
+        max={LIMITS.blockMinutes}
+        value={block.minutes}
+        onChange={(minutes) => onMinutes(block.id, minutes)}
+      />
+    </View>
+  );
+});
+
+// Without it, a browser takes the finger for scrolling.
+const ownsItsTouches: object = { touchAction: 'none' };
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    marginBottom: space.sm,
+    backgroundColor: colors.card,
+    borderRadius: radius.row,
+    overflow: 'hidden',
+  },
+  stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space.xs },
+  handle: { alignItems: 'center', justifyContent: 'center', width: TOUCH_TARGET },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 60,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1 },
+});
