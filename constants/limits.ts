@@ -20,6 +20,7 @@ export const LIMITS = {
   wrongCodesPerHour: 20,
   athletesPerImport: 500,
   eventsPerImport: 2000,
+  practicesPerSeries: 400,
   fileBytes: 2 * 1024 * 1024,
   recordBytes: 900_000,
   recordsPerEdit: 100,

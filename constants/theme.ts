@@ -32,6 +32,11 @@ export const blockKindColors = {
   cooldown: '#7DD3FC',
 } as const;
 
+export const eventTypeColors = { practice: '#FFD700', competition: '#7DD3FC', other: '#A9A9A9' } as const;
+
+/** A season's phases take these in turn. */
+export const phaseColors = ['#4ADE80', '#FFD700', '#C4B5FD', '#F9A8D4', '#5EEAD4'] as const;
+
 export const fontSize = {
   caption: 11,
   small: 13,

@@ -1,9 +1,10 @@
+import { LIMITS } from '@/constants/limits';
 import type { PlanFields } from '@/types/plan';
 import type { Plan, SeasonEvent } from '@/types/records';
 import { planTitle } from '@/utils/plan/new-plan';
-import { joinDateTime, plusMinutes } from '@/utils/wall-clock';
+import { datePart, joinDateTime, minutesBetween, plusMinutes, timePart } from '@/utils/wall-clock';
 
-type Slot = Pick<
+export type Slot = Pick<
   SeasonEvent,
   'title' | 'start' | 'end' | 'allDay' | 'locationId' | 'area' | 'teamNote' | 'cancelled'
 >;
@@ -21,6 +22,16 @@ export function slotOf(plan: PlanFields): Slot {
   const start = joinDateTime(plan.date, plan.startTime);
   const end = plusMinutes(start, plan.targetMinutes);
   return { title: planTitle(plan), start, end, allDay: false, locationId, area, teamNote, cancelled };
+}
+
+/** An event's time, as a plan would hold it. One that lasts all day gives only its date. */
+export function planTimesOf({
+  start,
+  end,
+  allDay,
+}: Pick<Slot, 'start' | 'end' | 'allDay'>): Partial<PlanFields> {
+  const targetMinutes = Math.min(Math.max(minutesBetween(start, end), 1), LIMITS.planMinutes);
+  return { date: datePart(start), ...(!allDay && { startTime: timePart(start), targetMinutes }) };
 }
 
 /** Where edits from two devices have left an event and its plan at odds, the plan is right. */

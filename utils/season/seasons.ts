@@ -1,6 +1,42 @@
-import type { Season } from '@/types/records';
-import { compareKeys } from '@/utils/lists';
-import { daysBetween } from '@/utils/wall-clock';
+import type { Coach, FieldsOf, Phase, Season } from '@/types/records';
+import { seasonFieldsSchema } from '@/types/season';
+import { formatDate } from '@/utils/format';
+import { compareKeys, sortedByKey } from '@/utils/lists';
+import { deviceTimeZone, isTimeZone } from '@/utils/time-zone';
+import { daysBetween, plusDays } from '@/utils/wall-clock';
+
+const USUAL_WEEKS = 16;
+
+export function newSeasonFields(coach: Coach, today: string): FieldsOf<'seasons'> {
+  return {
+    groupId: null,
+    name: '',
+    sport: coach.sport,
+    ageGroup: coach.defaultAgeGroup,
+    startDate: today,
+    endDate: plusDays(today, USUAL_WEEKS * 7 - 1),
+    timeZone: deviceTimeZone(),
+    rosterGroupIds: [],
+  };
+}
+
+/** Refuses dates that would leave one of these phases outside the season. */
+export function seasonSchemaAround(phases: readonly Phase[]): typeof seasonFieldsSchema {
+  const first = sortedByKey(phases, ({ startDate }) => startDate)[0];
+  const last = sortedByKey(phases, ({ endDate }) => endDate).at(-1);
+  return seasonFieldsSchema.superRefine(({ startDate, endDate, timeZone }, context) => {
+    const refuse = (field: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    if (first && first.startDate < startDate)
+      refuse(
+        'startDate',
+        `The phase “${first.name}” starts on ${formatDate(first.startDate)}. Move it first.`,
+      );
+    if (last && last.endDate > endDate)
+      refuse('endDate', `The phase “${last.name}” ends on ${formatDate(last.endDate)}. Move it first.`);
+    if (!isTimeZone(timeZone)) refuse('timeZone', 'must be a name such as America/Chicago');
+  });
+}
 
 /** Those under way, then those to come, then those that are over; in each, the nearest to today first. */
 export function byRelevance(seasons: readonly Season[], today: string): Season[] {

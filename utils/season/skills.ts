@@ -1,10 +1,11 @@
 import type { RecordChange } from '@/types/edit';
 import type { SkillRating } from '@/types/records';
 import type { SkillCategory } from '@/types/season';
-import { upsertRecord } from '@/utils/edits/changes';
+import { deleteRecord, upsertRecord } from '@/utils/edits/changes';
 import { capitalize } from '@/utils/format';
 import { stableId } from '@/utils/ids';
-import { groupBy, sortedByKey, sortedByName } from '@/utils/lists';
+import { packEdits } from '@/utils/import/batches';
+import { compareKeys, groupBy, sortedByName } from '@/utils/lists';
 import { focusTagsOf } from '@/utils/sport';
 
 export type Skill = Pick<SkillRating, 'name' | 'category'>;
@@ -37,7 +38,9 @@ export function rateSkill(
 
 /** The skills in one season's ratings, by name. */
 export function trackedSkills(ratings: readonly SkillRating[]): TrackedSkill[] {
-  const byDate = sortedByKey(ratings, ({ date }) => date);
+  const byDate = [...ratings].sort(
+    (first, second) => compareKeys(first.date, second.date) || first.updatedAt - second.updatedAt,
+  );
   const skills = Array.from(groupBy(byDate, ({ name }) => skillKey(name)).values(), (history) => {
     const latest = history.at(-1)!;
     return { name: latest.name, category: latest.category, latest, history };
@@ -47,6 +50,16 @@ export function trackedSkills(ratings: readonly SkillRating[]): TrackedSkill[] {
 
 export function ratingOn({ history }: TrackedSkill, date: string): SkillRating | undefined {
   return history.findLast((rating) => rating.date === date);
+}
+
+/** The name is part of a rating's id, so under a new name each rating moves to a new record. */
+export function renameSkill({ history }: TrackedSkill, renamed: Skill): RecordChange[][] {
+  return packEdits(
+    history.map(({ id, seasonId, date, rating }) => {
+      const changes = rateSkill(seasonId, renamed, date, rating);
+      return changes[0]!.id === id ? changes : [...changes, deleteRecord('ratings', id)];
+    }),
+  );
 }
 
 function categoryOfTag(tag: string): SkillCategory {

@@ -1,4 +1,3 @@
-import { LIMITS } from '@/constants/limits';
 import type { RecordChange } from '@/types/edit';
 import type { FieldsOf, Plan, Season, SeasonEvent, Tables } from '@/types/records';
 import { createRecord, ifPresent, updateRecord } from '@/utils/edits/changes';
@@ -8,7 +7,8 @@ import { changedAspects, exportedKey, storedKey } from '@/utils/import/schedule/
 import { matchEvents } from '@/utils/import/schedule/match-events';
 import type { ScheduleRow } from '@/utils/import/types';
 import { foldWords } from '@/utils/import/words';
-import { datePart, minutesBetween, plusMinutes, timePart } from '@/utils/wall-clock';
+import { planTimesOf } from '@/utils/season/entries';
+import { minutesBetween, plusMinutes } from '@/utils/wall-clock';
 
 type EventFields = FieldsOf<'events'>;
 
@@ -73,16 +73,13 @@ function revisedFields(
 
 /** An event and its plan are one entry, so they change in one edit. */
 function planChanges(plan: Plan, event: SeasonEvent, revised: Partial<EventFields>): RecordChange[] {
-  const { start, end, allDay } = { ...event, ...revised };
   const { locationId, area, cancelled } = revised;
   const isMoved = 'start' in revised || 'end' in revised;
-  const targetMinutes = Math.min(Math.max(minutesBetween(start, end), 1), LIMITS.planMinutes);
   const values = differing<FieldsOf<'plans'>>(plan, {
     locationId,
     area,
     cancelled,
-    ...(isMoved && { date: datePart(start) }),
-    ...(isMoved && !allDay && { startTime: timePart(start), targetMinutes }),
+    ...(isMoved && planTimesOf({ ...event, ...revised })),
   });
   return Object.keys(values).length > 0 ? [ifPresent(updateRecord('plans', plan.id, values))] : [];
 }

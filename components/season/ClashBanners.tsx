@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Column } from '@/components/ui/Stack';
+import { Banner } from '@/components/ui/Status';
+import type { Clash } from '@/utils/season/conflicts';
+import { dotted, formatWhen } from '@/utils/season/wording';
+
+/** The last banner counts those that there is no room for. */
+export function ClashBanners({ clashes, most = 3 }: { clashes: readonly Clash[]; most?: number }): ReactNode {
+  if (clashes.length === 0) return null;
+  const unseen = clashes.length - most;
+  return (
+    <Column gap="sm">
+      {clashes.slice(0, most).map(({ other, isConflict, message }, index) => (
+        <Banner
+          key={other.id}
+          tone={isConflict ? 'bad' : 'caution'}
+          message={message}
+          detail={dotted(formatWhen(other), index === most - 1 && unseen > 0 && `and ${unseen} more`)}
+        />
+      ))}
+    </Column>
+  );
+}
