@@ -15,3 +15,7 @@ function onTimePassing(check: () => void): () => void {
 export function useToday(): string {
   return useSyncExternalStore(onTimePassing, () => localDate());
 }
+
+export function useHour(): number {
+  return useSyncExternalStore(onTimePassing, () => new Date().getHours());
+}

@@ -7,7 +7,11 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#000000" />
+    <meta name="description" content="Plan a season, build practices, draw drills and see who is coming." />
     <title>Drillwright</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,
       body,

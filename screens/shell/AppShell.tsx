@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Notices } from '@/components/ui/Notices';
@@ -9,11 +9,13 @@ import { paperTheme } from '@/components/ui/paper-theme';
 import { colors } from '@/constants/theme';
 import { AccountProvider } from '@/hooks/use-account';
 import { callClient } from '@/hooks/use-call';
+import { watchForReleases } from '@/hooks/use-new-release';
 import { STACK_OPTIONS } from '@/screens/shell/stack-options';
 
 const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
 
 export function AppShell(): ReactNode {
+  useEffect(watchForReleases, []);
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={callClient}>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Banner } from '@/components/ui/Status';
 import { type ColorName, Text } from '@/components/ui/Text';
+import { useNewRelease } from '@/hooks/use-new-release';
 import { useWorkspaceState } from '@/hooks/use-workspace';
 
 const MARKS = {
@@ -39,6 +40,7 @@ export function SyncMark(): ReactNode {
 /** Shows only when something needs the coach's attention. */
 export function SyncTrouble(): ReactNode {
   const hasRefused = useWorkspaceState(({ refused }) => refused.length > 0);
+  const { switchOver } = useNewRelease();
   if (useSyncStatus() === 'full') {
     return (
       <Banner
@@ -48,7 +50,12 @@ export function SyncTrouble(): ReactNode {
       />
     );
   }
-  if (!hasRefused) return null;
+  if (!hasRefused) {
+    const reload = switchOver && <Button label="Reload" variant="quiet" onPress={switchOver} />;
+    return (
+      reload && <Banner tone="accent" icon="download" message="A new version is ready" action={reload} />
+    );
+  }
   return (
     <Banner
       tone="bad"

@@ -42,6 +42,16 @@ test('a typed word costs one write', async () => {
   expect(storedPlan()).toMatchObject({ title: 'Press', rev: 2 });
 });
 
+test('a request that arrives late does not undo what was typed after it', async () => {
+  head.setNetwork('delays-requests');
+  head.save(retitle('Earlier'));
+  await pass(1000);
+  head.save(retitle('Later'));
+  head.setNetwork('up');
+  await pass(MINUTE);
+  expect(storedPlan().title).toBe('Later');
+});
+
 test('a restart with nothing changed reads only the profile and the groups', async () => {
   await pass(10 * MINUTE);
   await head.restart();
