@@ -17,11 +17,13 @@ interface Props {
   hasUnsavedInput?: boolean;
   /** Takes the full height and leaves scrolling and padding to its child, such as a long list. */
   tall?: boolean;
+  /** For a sheet with several pages: each starts scrolled to its top. */
+  page?: string;
   children: ReactNode;
 }
 
 /** Mount it only while it is open. A sheet opened from a sheet goes among its children. */
-export function Sheet({ title, onClose, footer, hasUnsavedInput, tall, children }: Props): ReactNode {
+export function Sheet({ title, onClose, footer, hasUnsavedInput, tall, page, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [isAsking, setIsAsking] = useState(false);
@@ -51,7 +53,12 @@ export function Sheet({ title, onClose, footer, hasUnsavedInput, tall, children 
         {tall ? (
           <View style={styles.tall}>{children}</View>
         ) : (
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            key={page}
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
         )}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Field, type FieldProps, inputStyles } from '@/components/ui/Field';
@@ -12,6 +12,8 @@ interface Props extends FieldProps<number> {
   step?: number;
   /** Only the buttons and the number, for use inside a row. */
   compact?: boolean;
+  /** Hears whether what is typed is out of range, so that a form can hold back the last good value. */
+  onInvalid?: (isInvalid: boolean) => void;
 }
 
 /** A whole number that can be stepped or typed. `onChange` only ever gets one that is in range. */
@@ -25,11 +27,13 @@ export function Stepper({
   compact,
   error,
   hint,
+  onInvalid,
 }: Props): ReactNode {
   const [typed, setTyped] = useState<string | null>(null);
   const problemWith = (text: string): string | undefined =>
     wholeNumber(min, max).safeParse(text.trim() === '' ? NaN : Number(text)).error?.issues[0]?.message;
   const problem = typed === null ? undefined : problemWith(typed);
+  useEffect(() => onInvalid?.(problem !== undefined), [onInvalid, problem]);
 
   function stepTo(multiple: number): void {
     haptics.choice();
