@@ -1,0 +1,1 @@
+export { DrillLibraryScreen as default } from '@/screens/drill/DrillLibraryScreen';

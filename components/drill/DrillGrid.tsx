@@ -1,0 +1,44 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+
+interface Props<Item> {
+  drills: readonly Item[];
+  renderCard: (drill: Item, width: number) => ReactElement;
+}
+
+const USUAL_CELL_WIDTH = 210;
+const GAP = space.snug;
+const EDGE = space.gutter - GAP / 2;
+/** A drill that arrives at the top should come into view, not push the list down behind it. */
+const LET_CONTENT_SHIFT = { disabled: true };
+
+/** As many columns as fit, and at least two. Only the cards in view are drawn. */
+export function DrillGrid<Item extends { id: string }>({ drills, renderCard }: Props<Item>): ReactNode {
+  const [width, setWidth] = useState(0);
+  const columns = Math.max(2, Math.round(width / USUAL_CELL_WIDTH));
+  const cardWidth = Math.floor((width - 2 * EDGE) / columns) - GAP;
+  return (
+    // On the web a screen under another has no width, and should keep its place in the list.
+    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+      {width > 0 && (
+        <FlashList
+          data={drills}
+          numColumns={columns}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <View style={styles.cell}>{renderCard(item, cardWidth)}</View>}
+          maintainVisibleContentPosition={LET_CONTENT_SHIFT}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  content: { paddingHorizontal: EDGE },
+  cell: { flexGrow: 1, alignItems: 'center', paddingBottom: GAP },
+});

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { PlanChoices } from '@/components/drill/PlanChoices';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Sheet } from '@/components/ui/Sheet';
+import { openDrill, useDrillActions } from '@/hooks/drill/use-drill-actions';
+import { showNotice } from '@/hooks/notices';
+import { useTable } from '@/hooks/use-records';
+import { useToday } from '@/hooks/use-today';
+import { useWorkspace } from '@/hooks/use-workspace';
+import { AddToPlanSheet } from '@/screens/drill/AddToPlanSheet';
+import type { Drill } from '@/types/records';
+import { plansUsing } from '@/utils/drill/drill-uses';
+import { drillName } from '@/utils/drill/new-drill';
+import { nearestFirst } from '@/utils/drill/plan-order';
+import { countOf } from '@/utils/format';
+
+interface Props {
+  drill: Drill;
+  onDeleted?: () => void;
+  onClose: () => void;
+}
+
+/** What can be done with a whole drill, from the library or the designer. */
+export function DrillMenu({ drill, onDeleted, onClose }: Props): ReactNode {
+  const { uid } = useWorkspace();
+  const { duplicate, remove } = useDrillActions();
+  const plans = useTable('plans');
+  const today = useToday();
+  const uses = useMemo(() => nearestFirst(plansUsing(drill, plans), today), [drill, plans, today]);
+  const [chosen, setChosen] = useState<'add' | 'uses' | 'feedback' | 'delete' | null>(null);
+  const usage = `Used in ${countOf(uses.length, 'plan')}`;
+
+  function makeCopy(): void {
+    const copy = duplicate(drill);
+    if (!copy) return;
+    onClose();
+    showNotice('Drill duplicated', { label: 'Open', onPress: () => openDrill(copy) });
+  }
+
+  function deleteDrill(): void {
+    if (!remove(drill)) return;
+    onClose();
+    onDeleted?.();
+    showNotice('Drill deleted');
+  }
+
+  if (chosen === 'add') return <AddToPlanSheet drill={drill} onClose={onClose} />;
+  if (chosen === 'uses') {
+    return (
+      <Sheet tall title={usage} onClose={onClose}>
+        <PlanChoices
+          plans={uses}
+          empty={<EmptyState icon="clipboard" title="Not in a plan" message="No plan uses this drill now." />}
+          onChoose={(plan) => {
+            onClose();
+            router.push(`/plan/${plan.id}`);
+          }}
+        />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={drillName(drill)} onClose={onClose}>
+      <ListGroup>
+        <ListRow icon="plus-circle" title="Add to plan" onPress={() => setChosen('add')} />
+        {uses.length > 0 && <ListRow icon="clipboard" title={usage} onPress={() => setChosen('uses')} />}
+        <ListRow icon="copy" title="Duplicate" trailing={null} onPress={makeCopy} />
+        {drill.ownerId === uid && (
+          <ListRow
+            danger
+            icon="trash-2"
+            title="Delete drill"
+            trailing={null}
+            onPress={() => setChosen('delete')}
+          />
+        )}
+      </ListGroup>
+      {chosen === 'delete' && (
+        <ConfirmDialog
+          title="Delete this drill?"
+          message={
+            uses.length > 0
+              ? `${usage}. Its blocks and stations stay there as plain notes, without the diagram.`
+              : "No plan uses it. This can't be undone."
+          }
+          confirmLabel="Delete"
+          onConfirm={deleteDrill}
+          onCancel={() => setChosen(null)}
+        />
+      )}
+    </Sheet>
+  );
+}
