@@ -14,8 +14,8 @@ import { AddToPlanSheet } from '@/screens/drill/AddToPlanSheet';
 import type { Drill } from '@/types/records';
 import { plansUsing } from '@/utils/drill/drill-uses';
 import { drillName } from '@/utils/drill/new-drill';
-import { nearestFirst } from '@/utils/drill/plan-order';
 import { countOf } from '@/utils/format';
+import { upcomingFirst } from '@/utils/plan/plan-list';
 
 interface Props {
   drill: Drill;
@@ -29,7 +29,7 @@ export function DrillMenu({ drill, onDeleted, onClose }: Props): ReactNode {
   const { duplicate, remove } = useDrillActions();
   const plans = useTable('plans');
   const today = useToday();
-  const uses = useMemo(() => nearestFirst(plansUsing(drill, plans), today), [drill, plans, today]);
+  const uses = useMemo(() => upcomingFirst(plansUsing(drill, plans), today), [drill, plans, today]);
   const [chosen, setChosen] = useState<'add' | 'uses' | 'feedback' | 'delete' | null>(null);
   const usage = `Used in ${countOf(uses.length, 'plan')}`;
 
@@ -53,6 +53,7 @@ export function DrillMenu({ drill, onDeleted, onClose }: Props): ReactNode {
       <Sheet tall title={usage} onClose={onClose}>
         <PlanChoices
           plans={uses}
+          today={today}
           empty={<EmptyState icon="clipboard" title="Not in a plan" message="No plan uses this drill now." />}
           onChoose={(plan) => {
             onClose();

@@ -6,7 +6,7 @@ import { nextStep } from '@/utils/diagram/next-step';
 import type { Scene } from '@/utils/diagram/scene';
 import { between, blend, clamp, shifted } from '@/utils/diagram/vectors';
 
-const FRAMES_PER_BEAT = 20;
+export const FRAMES_PER_BEAT = 20;
 
 interface Playback {
   /** How many moves happen one after another. */

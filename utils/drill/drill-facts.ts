@@ -1,6 +1,6 @@
 import { ADULT_AGE } from '@/constants/sports';
 import type { DrillFields } from '@/types/drill';
-import { capitalize, countOf } from '@/utils/format';
+import { capitalize, countOf, joinFacts } from '@/utils/format';
 import { intensityName } from '@/utils/plan/blocks';
 
 function agesInWords({ ages }: DrillFields): string | null {
@@ -18,7 +18,7 @@ function playersInWords({ players }: DrillFields): string | null {
 
 /** "Warmup · 10 min" */
 export function drillSummary(drill: DrillFields): string {
-  return `${capitalize(drill.kind)} · ${drill.minutes} min`;
+  return joinFacts(capitalize(drill.kind), `${drill.minutes} min`);
 }
 
 /** What a coach checks before choosing a drill. */
