@@ -13,6 +13,8 @@ interface Props<Values> {
   onDelete?: () => boolean;
   onClose: () => void;
   busy?: boolean;
+  /** For a form that holds a long list, which then does the scrolling. */
+  tall?: boolean;
   children: ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function FormSheet<Values>({
   onDelete,
   onClose,
   busy,
+  tall,
   children,
 }: Props<Values>): ReactNode {
   const footer = (
@@ -43,7 +46,7 @@ export function FormSheet<Values>({
     </Row>
   );
   return (
-    <Sheet title={title} onClose={onClose} hasUnsavedInput={form.isDirty} footer={footer}>
+    <Sheet tall={tall} title={title} onClose={onClose} hasUnsavedInput={form.isDirty} footer={footer}>
       {children}
     </Sheet>
   );

@@ -18,6 +18,8 @@ export interface FieldsForm<Values> {
   /** Spread onto any input. */
   field<Name extends keyof Values & string>(name: Name): Omit<FieldProps<Values[Name]>, 'label'>;
   submit(onValid: (values: Values) => void): () => void;
+  /** Starts afresh from these values. */
+  reset(values: Values): void;
 }
 
 /** A form that is checked by the same schema as the stored record. */
@@ -53,5 +55,6 @@ export function useFieldsForm<Values extends FieldValues>(
       },
     }),
     submit: (onValid) => () => void form.handleSubmit((valid) => onValid(valid))(),
+    reset: (fresh) => form.reset(fresh),
   };
 }
