@@ -18,7 +18,8 @@ export const attendanceHandlers: Handlers<typeof attendanceCallables> = {
     if (!practice || !((await mayRead(context, plan)) || (await mayRead(context, season)))) {
       refuse('denied', 'This practice has been deleted or is no longer shared with you.');
     }
-    await recordAnswer(db, practice, athleteId, state, clock());
-    return null;
+    const changedAt = clock();
+    await recordAnswer(db, practice, athleteId, state, changedAt);
+    return { changedAt };
   },
 };

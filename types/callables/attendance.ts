@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { attendanceStateSchema } from '@/types/attendance';
 import type { Contracts } from '@/types/callables/contract';
-import { idSchema } from '@/types/fields';
+import { idSchema, instantSchema } from '@/types/fields';
 
 export const attendanceCallables = {
   /** A coach's own entry on the board. A null state makes the athlete unknown again. */
@@ -13,6 +13,6 @@ export const attendanceCallables = {
       athleteId: idSchema,
       state: attendanceStateSchema.nullable(),
     }),
-    output: z.null(),
+    output: z.object({ changedAt: instantSchema }),
   },
 } satisfies Contracts;

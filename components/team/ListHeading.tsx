@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { TOUCH_TARGET } from '@/constants/theme';
+
+/** The heading of a long list. It is as tall with its quiet button as without, so the rows never jump. */
+export function ListHeading({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  return (
+    <Row style={styles.row}>
+      <Text variant="heading" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET }, title: { flex: 1 } });

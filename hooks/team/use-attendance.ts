@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { useMarks } from '@/hooks/team/use-marks';
+import { useRecord, useTable } from '@/hooks/use-records';
+import { useServerDocuments } from '@/hooks/use-server-documents';
+import { useWorkspace } from '@/hooks/use-workspace';
+import type { ServerQuery } from '@/lib/sync/ports';
+import { attendanceSchema } from '@/types/attendance';
+import type { RosterGroup } from '@/types/records';
+import { collectionPath } from '@/utils/edits/records';
+import { type AthleteOnBoard, type Headcount, headcount, withStates } from '@/utils/team/attendance';
+import { type Practice, practiceOf } from '@/utils/team/practice';
+import { athletesIn } from '@/utils/team/roster';
+
+interface PracticeAttendance {
+  /** Whether the practice links a roster group. */
+  readonly isEnabled: boolean;
+  readonly groups: readonly RosterGroup[];
+  /** Those linked now, once each and by name. */
+  readonly athletes: readonly AthleteOnBoard[];
+  readonly counts: Headcount;
+  /** False until the device or the server has given the answers. Until then everyone is unknown. */
+  readonly isLoaded: boolean;
+  /** Whether the server has confirmed the answers since they were opened. */
+  readonly isFresh: boolean;
+}
+
+/** The rules let a member in through the plan or, while the server has none, through the season. */
+function answersQuery({ id, ownerId, seasonId }: Practice, mayReadByPlan: boolean): ServerQuery {
+  const inSeason = mayReadByPlan || !seasonId ? [] : [['seasonId', '==', seasonId] as const];
+  return { path: collectionPath(ownerId, 'attendance'), where: [['planId', '==', id], ...inSeason] };
+}
+
+/** Live attendance of a plan, or of a practice event that has no plan yet. */
+export function useAttendance(planId: string): PracticeAttendance {
+  const { uid } = useWorkspace();
+  const plan = useRecord('plans', planId);
+  const event = useRecord('events', planId);
+  const season = useRecord('seasons', event?.seasonId);
+  const practice = useMemo(() => practiceOf(plan, event, season), [plan, event, season]);
+  const rosterGroups = useTable('rosterGroups');
+  const roster = useTable('athletes');
+
+  const groupIds = practice?.rosterGroupIds;
+  const groups = useMemo(
+    () => groupIds?.flatMap((id) => rosterGroups.get(id) ?? []) ?? [],
+    [groupIds, rosterGroups],
+  );
+  const linked = useMemo(() => athletesIn(groups, roster), [groups, roster]);
+  const isEnabled = groups.length > 0;
+
+  const query =
+    practice && isEnabled ? answersQuery(practice, practice.ownerId === uid || Boolean(plan?.rev)) : null;
+  const { documents: answers, isFresh } = useServerDocuments(query, attendanceSchema);
+  const { marks } = useMarks(planId);
+
+  return useMemo(() => {
+    const athletes = withStates(linked, answers ?? [], marks);
+    return {
+      isEnabled,
+      groups,
+      athletes,
+      counts: headcount(athletes),
+      isLoaded: answers !== undefined,
+      isFresh,
+    };
+  }, [isEnabled, groups, linked, answers, marks, isFresh]);
+}
