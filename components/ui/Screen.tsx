@@ -80,7 +80,11 @@ export function TabScreen({
   const header = (
     <>
       <View style={styles.fill}>
-        {overline ? <Text color="textSoft">{overline}</Text> : null}
+        {overline ? (
+          <Text color="textSoft" numberOfLines={1}>
+            {overline}
+          </Text>
+        ) : null}
         <Text variant="page" numberOfLines={1}>
           {title}
         </Text>
