@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Column } from '@/components/ui/Stack';
 import { Banner } from '@/components/ui/Status';
+import { joinFacts } from '@/utils/format';
 import type { Clash } from '@/utils/season/conflicts';
-import { dotted, formatWhen } from '@/utils/season/wording';
+import { formatWhen } from '@/utils/season/wording';
 
 /** The last banner counts those that there is no room for. */
 export function ClashBanners({ clashes, most = 3 }: { clashes: readonly Clash[]; most?: number }): ReactNode {
@@ -15,7 +16,7 @@ export function ClashBanners({ clashes, most = 3 }: { clashes: readonly Clash[];
           key={other.id}
           tone={isConflict ? 'bad' : 'caution'}
           message={message}
-          detail={dotted(formatWhen(other), index === most - 1 && unseen > 0 && `and ${unseen} more`)}
+          detail={joinFacts(formatWhen(other), index === most - 1 && unseen > 0 && `and ${unseen} more`)}
         />
       ))}
     </Column>

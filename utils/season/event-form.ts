@@ -81,6 +81,11 @@ export function movedTo(
   return { start, end: plusMinutes(start, minutesBetween(span.start, span.end)) };
 }
 
+/** The first moment from `start` on at which the clock shows this time. */
+export function nextTimeOfDay(start: string, time: string): string {
+  return joinDateTime(plusDays(start, Number(time < timePart(start))), time);
+}
+
 export const repeats = ({ type, weekdays }: EventForm): boolean => type === 'practice' && weekdays.length > 0;
 
 /** Stops one past the limit, however far off the last date is. */

@@ -1,5 +1,6 @@
 import type { FocusArea, Phase, SeasonEvent } from '@/types/records';
 import { sortedByKey } from '@/utils/lists';
+import { isWithin } from '@/utils/season/date-range';
 import { datePart } from '@/utils/wall-clock';
 
 // Where a season stands on a date. Each takes the records of one season, in any order.
@@ -12,7 +13,7 @@ export interface Focus {
 
 /** Where phases overlap, the one that began last. */
 export function phaseOn(phases: readonly Phase[], date: string): Phase | undefined {
-  const running = phases.filter(({ startDate, endDate }) => startDate <= date && date <= endDate);
+  const running = phases.filter((phase) => isWithin(phase, date));
   return sortedByKey(running, ({ startDate, id }) => startDate + id).at(-1);
 }
 

@@ -2,6 +2,8 @@ import type { Coach, FieldsOf, Phase, Season } from '@/types/records';
 import { seasonFieldsSchema } from '@/types/season';
 import { formatDate } from '@/utils/format';
 import { compareKeys, sortedByKey } from '@/utils/lists';
+import { weekNumber } from '@/utils/season/date-range';
+import { formatDaysAway } from '@/utils/season/wording';
 import { deviceTimeZone, isTimeZone } from '@/utils/time-zone';
 import { daysBetween, plusDays } from '@/utils/wall-clock';
 
@@ -47,4 +49,11 @@ export function byRelevance(seasons: readonly Season[], today: string): Season[]
     (first, second) =>
       stage(first) - stage(second) || distance(first) - distance(second) || compareKeys(first.id, second.id),
   );
+}
+
+/** "Week 3 of 16", or how the season stands before and after. */
+export function describeProgress(season: Season, today: string): string {
+  if (today < season.startDate) return `Starts ${formatDaysAway(today, season.startDate).toLowerCase()}`;
+  if (today > season.endDate) return 'Season over';
+  return `Week ${weekNumber(season, today)} of ${weekNumber(season, season.endDate)}`;
 }

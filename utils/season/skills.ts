@@ -1,6 +1,6 @@
 import type { RecordChange } from '@/types/edit';
 import type { SkillRating } from '@/types/records';
-import type { SkillCategory } from '@/types/season';
+import { ratingFieldsSchema, type SkillCategory } from '@/types/season';
 import { deleteRecord, upsertRecord } from '@/utils/edits/changes';
 import { capitalize } from '@/utils/format';
 import { stableId } from '@/utils/ids';
@@ -50,6 +50,15 @@ export function trackedSkills(ratings: readonly SkillRating[]): TrackedSkill[] {
 
 export function ratingOn({ history }: TrackedSkill, date: string): SkillRating | undefined {
   return history.findLast((rating) => rating.date === date);
+}
+
+/** A second skill of one name would overwrite the first one's ratings. */
+export function ratingSchemaApartFrom(others: readonly Skill[]): typeof ratingFieldsSchema {
+  const taken = new Set(others.map(({ name }) => skillKey(name)));
+  return ratingFieldsSchema.refine(({ name }) => !taken.has(skillKey(name)), {
+    path: ['name'],
+    error: 'You already track this.',
+  });
 }
 
 /** The name is part of a rating's id, so under a new name each rating moves to a new record. */

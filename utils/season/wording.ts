@@ -1,5 +1,5 @@
 import type { Tables } from '@/types/records';
-import { formatDate, formatDay, formatTime, wallClockFormatter } from '@/utils/format';
+import { formatDate, formatDay, formatTime, joinFacts, wallClockFormatter } from '@/utils/format';
 import type { DateRange } from '@/utils/season/date-range';
 import type { Slot } from '@/utils/season/entries';
 import { datePart, daysBetween, timePart } from '@/utils/wall-clock';
@@ -13,11 +13,6 @@ export const formatShortWeekday = wallClockFormatter({ weekday: 'short' });
 
 /** "March 2027". The grid is Gregorian whatever calendar the device keeps. */
 export const formatMonth = wallClockFormatter({ month: 'long', year: 'numeric', calendar: 'gregory' });
-
-/** Joins the parts that say something. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function formatRange({ startDate, endDate }: DateRange): string {
   const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
@@ -34,7 +29,10 @@ export function formatHours({ start, end, allDay }: Times): string {
 }
 
 export function formatWhen(times: Times): string {
-  return dotted(datePart(times.start) === datePart(times.end) && formatDay(times.start), formatHours(times));
+  return joinFacts(
+    datePart(times.start) === datePart(times.end) && formatDay(times.start),
+    formatHours(times),
+  );
 }
 
 /** For today or a date to come. */

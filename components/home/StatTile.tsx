@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { colors, radius, space } from '@/constants/theme';
+
+/** Longer values are set smaller, so that no word has to break. */
+const FIGURE_LENGTH = 9;
+
+interface Props {
+  icon: IconName;
+  label: string;
+  value: string;
+  detail: string;
+  onPress: () => void;
+}
+
+export function StatTile({ icon, label, value, detail, onPress }: Props): ReactNode {
+  return (
+    <Tappable onPress={() => onPress()} style={styles.tile}>
+      <Icon name={icon} color="accent" />
+      <Text variant="caption" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant={value.length > FIGURE_LENGTH ? 'title' : 'figure'} numberOfLines={3}>
+        {value}
+      </Text>
+      <Text variant="small" numberOfLines={3}>
+        {detail}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    gap: space.xs,
+    padding: space.md,
+    backgroundColor: colors.card,
+    borderRadius: radius.group,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  label: { marginTop: space.xs },
+});
