@@ -30,7 +30,8 @@ export function useDestination(givenSeed: PlanSeed | undefined, intoPlanId: stri
   const plan = useRecord('plans', intoPlanId);
   const today = useToday();
   const current = useCurrentSeason();
-  const [seasonId, chooseSeason] = useState(current.season?.id ?? null);
+  // A plan in a shared season goes to its owner, so an assistant has to choose that.
+  const [seasonId, chooseSeason] = useState(current.season?.ownerId === coach.id ? current.season.id : null);
   const [newPlanId] = useState(newId);
 
   const seasons = givenSeed || plan ? [] : current.seasons.filter(({ endDate }) => endDate >= today);
