@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, type TextInput as NativeInput, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { Field, type FieldProps } from '@/components/ui/Field';
 import { colors, INPUT_FONT_SIZE, INPUT_HEIGHT, radius, space, TOUCH_TARGET } from '@/constants/theme';
@@ -24,6 +24,7 @@ interface Props extends FieldProps<string>, PassedOn {
   trailing?: ReactNode;
   onSubmit?: () => void;
   onBlur?: () => void;
+  ref?: Ref<NativeInput>;
 }
 
 export function TextField({
