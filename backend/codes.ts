@@ -4,7 +4,7 @@ import type { PublicContext } from '@/backend/context';
 import { hourlyLimit } from '@/backend/counters';
 import { refuse } from '@/backend/refuse';
 import { LIMITS } from '@/constants/limits';
-import { CODE_SYMBOLS, isCode, normalizeCode } from '@/utils/codes';
+import { CODE_SYMBOLS, codeFormat, isCode, normalizeCode } from '@/utils/codes';
 
 const TRIES = 5;
 
@@ -36,8 +36,7 @@ export async function findByCode(
   length: number,
 ): Promise<DocumentSnapshot> {
   const code = normalizeCode(typed);
-  if (!isCode(code, length))
-    refuse('invalid', `A code has ${length} letters and digits, and never 0, O, 1 or I.`);
+  if (!isCode(code, length)) refuse('invalid', codeFormat(length));
 
   const misses = hourlyLimit(context, `wrong code ${context.callerAddress}`, LIMITS.wrongCodesPerHour);
   const [found, isLockedOut] = await Promise.all([codes.doc(code).get(), misses.isReached()]);

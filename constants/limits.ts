@@ -18,6 +18,8 @@ export const LIMITS = {
   coachesPerGroup: 20,
   groupsPerCoach: 30,
   wrongCodesPerHour: 20,
+  shareCodeDays: 14,
+  datesPerTeamPage: 100,
   athletesPerImport: 500,
   eventsPerImport: 2000,
   practicesPerSeries: 400,
