@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { QrCard } from '@/components/share/QrCard';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stack';
+import { copyText } from '@/hooks/share-text';
+import { feedAddress, viewerAddress } from '@/hooks/share/addresses';
+import { useTeamLink } from '@/hooks/share/use-sharing';
+import { useRecord } from '@/hooks/use-records';
+import { useWorkspace } from '@/hooks/use-workspace';
+import { Disclosure } from '@/screens/share/Disclosure';
+import { SharingSheet } from '@/screens/share/SharingSheet';
+import type { TeamLink } from '@/types/sharing';
+import { formatDate } from '@/utils/format';
+import { teamPath } from '@/utils/share/addresses';
+import { hasSeasonEnded } from '@/utils/share/expiry';
+import { teamInvitation } from '@/utils/share/invitations';
+
+const SHOWN = [
+  "The season's name and sport, and its upcoming practices and competitions with your notes to families",
+  'The blocks, notes, drills and diagrams of plans marked Ready or Done',
+];
+const HIDDEN =
+  "Drafts' blocks, other events, location notes and everyone's IN or OUT stay private. The calendar holds no athletes' names or notes.";
+
+function LinkCard({ link, lastDay }: { link: TeamLink; lastDay: string }): ReactNode {
+  const address = viewerAddress(teamPath(link.token));
+  return (
+    <Column gap="snug">
+      <QrCard address={address} footnote={`Works through ${formatDate(lastDay)}`} />
+      <Button label="Copy link" icon="link" onPress={() => void copyText('Link', address)} />
+      <Button
+        label="Copy calendar address"
+        icon="calendar"
+        onPress={() => void copyText('Calendar address', feedAddress(link.calendarToken))}
+      />
+    </Column>
+  );
+}
+
+export function TeamLinkSheet({ seasonId, onClose }: { seasonId: string; onClose: () => void }): ReactNode {
+  const { uid } = useWorkspace();
+  const season = useRecord('seasons', seasonId);
+  const sharing = useTeamLink(seasonId);
+  const [openedAt] = useState(Date.now);
+  if (!season) return null;
+
+  const hasEnded = hasSeasonEnded(season, openedAt);
+  const link = hasEnded ? null : (sharing.grant ?? null);
+  return (
+    <SharingSheet
+      title="Team link"
+      noun="link"
+      sharing={sharing}
+      pitch="Send one link for the whole season. Anyone who has it can see the schedule, answer IN or OUT and add the dates to their calendar."
+      obstacle={
+        season.ownerId === uid
+          ? hasEnded && 'This season has ended, and a team link ends with its season.'
+          : "Only the season's owner can share it."
+      }
+      shared={
+        link && {
+          invitation: teamInvitation(season, viewerAddress(teamPath(link.token))),
+          view: <LinkCard link={link} lastDay={season.endDate} />,
+        }
+      }
+      onClose={onClose}
+    >
+      <Disclosure subject="season" rosterGroupIds={season.rosterGroupIds} shown={SHOWN} hidden={HIDDEN} />
+    </SharingSheet>
+  );
+}
