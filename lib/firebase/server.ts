@@ -1,11 +1,9 @@
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { auth, renewToken } from '@/lib/firebase/app';
 import { call, withCallTimeout } from '@/lib/firebase/call';
-import { commitDirectly } from '@/lib/firebase/commit-directly';
-import { db } from '@/lib/firebase/firestore';
-import { listen } from '@/lib/firebase/listen';
-import type { Server } from '@/lib/sync/ports';
+import type { firestore } from '@/lib/firebase/firestore';
+import type { Server, Snapshot } from '@/lib/sync/ports';
 import type { Edit, EditOutcome } from '@/types/edit';
+import { backoffMs } from '@/utils/async';
 import { cascades, changesProfile } from '@/utils/edits/changes';
 import { pathsRead } from '@/utils/edits/commit';
 
@@ -20,39 +18,53 @@ function needsFunction(uid: string, edits: readonly Edit[]): boolean {
   );
 }
 
-async function commit(uid: string, edits: readonly Edit[]): Promise<EditOutcome[]> {
-  await auth.authStateReady();
-  if (auth.currentUser?.uid !== uid) throw new Error('These edits wait for their own coach to sign in.');
-  const throughFunction = (): Promise<EditOutcome[]> =>
-    call('commitEdits', { coachId: uid, edits: [...edits] });
-  // A failed transaction doesn't say which edit was at fault, or whether only the token was. The function does.
-  return needsFunction(uid, edits)
-    ? throughFunction()
-    : commitDirectly(db, uid, edits).catch(throughFunction);
+/** The first screen comes from the mirror, so it doesn't wait for the Firestore SDK to download. */
+async function loadFirestore(failures: number = 0): Promise<typeof firestore> {
+  try {
+    return (await import('@/lib/firebase/firestore')).firestore;
+  } catch {
+    await new Promise((resume) => setTimeout(resume, backoffMs(failures + 1)));
+    return loadFirestore(failures + 1);
+  }
 }
 
 export function connectServer(uid: string): Server {
+  const loading = loadFirestore();
   let isListening = true;
+
+  async function commit(edits: readonly Edit[]): Promise<EditOutcome[]> {
+    await auth.authStateReady();
+    if (auth.currentUser?.uid !== uid) throw new Error('These edits wait for their own coach to sign in.');
+    const throughFunction = (): Promise<EditOutcome[]> =>
+      call('commitEdits', { coachId: uid, edits: [...edits] });
+    if (needsFunction(uid, edits)) return throughFunction();
+    // A failed transaction doesn't say which edit was at fault, or whether only the token was. The function does.
+    return (await loading).commit(uid, edits).catch(throughFunction);
+  }
+
   return {
-    commit: (edits) => withCallTimeout(commit(uid, edits)),
-    listen: (query, onSnapshot, onDisconnect) =>
-      listen(
-        db,
-        query,
-        (snapshot) => {
-          isListening = true;
-          onSnapshot(snapshot);
-        },
-        (wasRefused) => {
-          if (!onDisconnect) return;
-          if (wasRefused) renewToken();
-          isListening = false;
-          onDisconnect();
-        },
-      ),
+    commit: (edits) => withCallTimeout(commit(edits)),
+    listen(query, onSnapshot, onDisconnect) {
+      let isStopped = false;
+      const onConfirmed = (snapshot: Snapshot): void => {
+        isListening = true;
+        if (!isStopped) onSnapshot(snapshot);
+      };
+      const onUnconfirmed = (wasRefused: boolean): void => {
+        if (!onDisconnect || isStopped) return;
+        if (wasRefused) renewToken();
+        isListening = false;
+        onDisconnect();
+      };
+      const started = loading.then(({ listen }) => listen(query, onConfirmed, onUnconfirmed));
+      return () => {
+        isStopped = true;
+        void started.then((stop) => stop());
+      };
+    },
     groupLinks: (groupId) => call('getGroupLinks', { groupId }),
     reconnect() {
-      if (!isListening) void disableNetwork(db).then(() => enableNetwork(db));
+      if (!isListening) void loading.then(({ reconnect }) => reconnect());
     },
   };
 }

@@ -3,9 +3,8 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
 import { Notices } from '@/components/ui/Notices';
-import { paperTheme } from '@/components/ui/paper-theme';
+import { PaperTheme } from '@/components/ui/PaperTheme';
 import { colors } from '@/constants/theme';
 import { AccountProvider } from '@/hooks/use-account';
 import { callClient } from '@/hooks/use-call';
@@ -20,13 +19,13 @@ export function AppShell(): ReactNode {
     <GestureHandlerRootView>
       <QueryClientProvider client={callClient}>
         <AccountProvider>
-          <PaperProvider theme={paperTheme}>
+          <PaperTheme>
             <ThemeProvider value={navigationTheme}>
               <StatusBar style="light" />
               <Stack screenOptions={STACK_OPTIONS} />
               <Notices />
             </ThemeProvider>
-          </PaperProvider>
+          </PaperTheme>
         </AccountProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>

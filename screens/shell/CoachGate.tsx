@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Progress';
 import { MESSAGES } from '@/constants/messages';
+import { useMarkQueue } from '@/hooks/team/use-marks';
 import { useAccount } from '@/hooks/use-account';
 import { useIsOnline, useWorkspace, useWorkspaceState } from '@/hooks/use-workspace';
 import { OnboardingScreen } from '@/screens/account/OnboardingScreen';
@@ -11,6 +12,7 @@ import { STACK_OPTIONS } from '@/screens/shell/stack-options';
 function ProfileGate(): ReactNode {
   const { uid } = useWorkspace();
   const hasProfile = useWorkspaceState((state) => state.tables.coaches.has(uid));
+  useMarkQueue();
   return hasProfile ? <Stack screenOptions={STACK_OPTIONS} /> : <WithoutProfile />;
 }
 
