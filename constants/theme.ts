@@ -13,6 +13,8 @@ export const colors = {
   accentEdge: 'rgba(255, 215, 0, 0.35)',
   onAccent: '#000000',
   text: '#FFFFFF',
+  /** Long reading, where pure white glares. */
+  prose: '#DEDEDE',
   textSoft: '#A9A9A9',
   textFaint: '#949494',
   good: '#4ADE80',
@@ -45,6 +47,7 @@ export const fontSize = {
   section: 22,
   sheet: 28,
   page: 36,
+  countdown: 104,
 } as const;
 
 export const space = {
