@@ -10,6 +10,8 @@ import { LiveTextField } from '@/components/ui/TextField';
 import { LIMITS } from '@/constants/limits';
 import { showUndo } from '@/hooks/notices';
 import { useSave } from '@/hooks/use-save';
+import { BlockDrill } from '@/screens/plan/BlockDrill';
+import { StationsEditor } from '@/screens/practice/StationsEditor';
 import { UpdatedBanner } from '@/screens/sync/UpdatedBanner';
 import { BLOCK_KINDS } from '@/types/fields';
 import type { Block } from '@/types/plan';
@@ -96,6 +98,8 @@ export function BlockSheet({
         maxLength={LIMITS.noteLength}
         {...field('notes')}
       />
+      {!block.stations && <BlockDrill plan={plan} block={block} onLeave={onClose} />}
+      <StationsEditor plan={plan} block={block} />
     </Sheet>
   );
 }

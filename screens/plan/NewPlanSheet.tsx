@@ -4,6 +4,7 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCoach, useReadTables, useTable } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
+import { GeneratorSheet } from '@/screens/ai/GeneratorSheet';
 import { CopyPlanSheet } from '@/screens/plan/CopyPlanSheet';
 import type { Plan } from '@/types/records';
 import { createRecord } from '@/utils/edits/changes';
@@ -36,9 +37,22 @@ export function NewPlanSheet({ seed, onClose }: { seed?: PlanSeed; onClose: () =
   }
 
   if (way === 'copy') return <CopyPlanSheet onPick={create} onClose={onClose} />;
+  if (way) return <GeneratorSheet source={way} seed={seed} onClose={onClose} />;
   return (
     <Sheet title="New plan" onClose={onClose}>
       <ListGroup>
+        <ListRow
+          icon="zap"
+          title="Generate practice"
+          subtitle="AI writes one for your team"
+          onPress={() => setWay('ai')}
+        />
+        <ListRow
+          icon="layers"
+          title="Build from library"
+          subtitle="Instant, and works offline"
+          onPress={() => setWay('library')}
+        />
         {hasPlans && (
           <ListRow
             icon="copy"

@@ -14,12 +14,16 @@ import { useWorkspace } from '@/hooks/use-workspace';
 import { AddBlock } from '@/screens/plan/AddBlock';
 import { BlockList } from '@/screens/plan/BlockList';
 import { BlockSheet } from '@/screens/plan/BlockSheet';
+import { PlanActions } from '@/screens/plan/PlanActions';
 import { PlanDetails } from '@/screens/plan/PlanDetails';
 import { PlanMenu } from '@/screens/plan/PlanMenu';
 import { PlanSummary } from '@/screens/plan/PlanSummary';
+import { HeadcountNotice } from '@/screens/practice/HeadcountNotice';
+import { ConflictNotes } from '@/screens/season/ConflictNotes';
 import { MissingScreen } from '@/screens/shell/MissingScreen';
 import { SyncMark, SyncTrouble } from '@/screens/sync/SyncMark';
 import { UpdatedBanner } from '@/screens/sync/UpdatedBanner';
+import { AttendanceCounts } from '@/screens/team/AttendanceCounts';
 import type { Plan } from '@/types/records';
 import { inOrder } from '@/utils/edits/ordered-items';
 import { planTitle } from '@/utils/plan/new-plan';
@@ -34,11 +38,15 @@ function PlanEditor({ plan }: { plan: Plan }): ReactNode {
   useEffect(() => refreshGroupLinks(plan.groupId ?? ''), [refreshGroupLinks, plan.groupId]);
 
   const closeDetails = (): void => setIsDetailing(false);
+  const actions = <PlanActions plan={plan} onOpenBlock={setOpenBlockId} />;
   const header = (
     <Column gap="snug" style={styles.header}>
       <UpdatedBanner kind="plans" id={plan.id} />
       <SyncTrouble />
       {!isWide && <PlanSummary plan={plan} onPress={() => setIsDetailing(true)} />}
+      <ConflictNotes entryId={plan.id} />
+      <AttendanceCounts planId={plan.id} />
+      <HeadcountNotice planId={plan.id} />
       <DurationMeter blocks={blocks} targetMinutes={plan.targetMinutes} />
       {blocks.length === 0 && (
         <Text color="textSoft">
@@ -55,7 +63,13 @@ function PlanEditor({ plan }: { plan: Plan }): ReactNode {
       title={planTitle(plan)}
       subtitle={<SyncMark />}
       parent="/plans"
-      actions={<PlanMenu plan={plan} />}
+      actions={
+        <>
+          {isWide && actions}
+          <PlanMenu plan={plan} />
+        </>
+      }
+      footer={!isWide && actions}
     >
       <View style={styles.panes}>
         {isWide && (

@@ -8,6 +8,8 @@ import { showNotice } from '@/hooks/notices';
 import { useRecord } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { PrintSheet } from '@/screens/practice/PrintSheet';
+import { RefitSheet } from '@/screens/practice/RefitSheet';
 import type { Plan } from '@/types/records';
 import { createRecord, deleteRecord } from '@/utils/edits/changes';
 import { formatDay } from '@/utils/format';
@@ -19,8 +21,9 @@ export function PlanMenu({ plan }: { plan: Plan }): ReactNode {
   const { uid } = useWorkspace();
   const season = useRecord('seasons', plan.seasonId);
   const isScheduled = useRecord('events', plan.id) !== undefined;
-  const [open, setOpen] = useState<'menu' | 'delete' | null>(null);
+  const [open, setOpen] = useState<'menu' | 'refit' | 'print' | 'delete' | null>(null);
   const close = (): void => setOpen(null);
+  const hasBlocks = Object.keys(plan.blocks).length > 0;
 
   function duplicate(): void {
     const [id, fields] = [newId(), duplicatePlanFields(plan, uid, season)];
@@ -42,6 +45,19 @@ export function PlanMenu({ plan }: { plan: Plan }): ReactNode {
           title="This plan"
           onClose={close}
           actions={[
+            hasBlocks && {
+              label: 'Refit',
+              detail: 'Rescale the blocks to the time you have',
+              icon: 'sliders',
+              onPress: () => setOpen('refit'),
+            },
+            { label: 'Print or PDF', icon: 'printer', onPress: () => setOpen('print') },
+            hasBlocks && {
+              label: 'Wrap up',
+              detail: 'Record how it went',
+              icon: 'check-square',
+              onPress: () => router.push(`/wrap-up/${plan.id}`),
+            },
             { label: 'Duplicate', detail: 'As a draft, a week later', icon: 'copy', onPress: duplicate },
             plan.ownerId === uid && {
               label: 'Delete',
@@ -52,6 +68,8 @@ export function PlanMenu({ plan }: { plan: Plan }): ReactNode {
           ]}
         />
       )}
+      {open === 'refit' && <RefitSheet planId={plan.id} onClose={close} />}
+      {open === 'print' && <PrintSheet planId={plan.id} onClose={close} />}
       {open === 'delete' && (
         <ConfirmDialog
           title="Delete this plan?"

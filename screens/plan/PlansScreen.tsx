@@ -15,6 +15,7 @@ import { usePlanSearch } from '@/hooks/plan/use-plan-search';
 import { useTable } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
 import { useWorkspaceState } from '@/hooks/use-workspace';
+import { GeneratorSheet } from '@/screens/ai/GeneratorSheet';
 import { NewPlanSheet } from '@/screens/plan/NewPlanSheet';
 import { SyncTrouble } from '@/screens/sync/SyncMark';
 import type { CoachGroup } from '@/types/group';
@@ -44,6 +45,7 @@ export function PlansScreen(): ReactNode {
   const [seasonId, setSeasonId] = useState('');
   const [groupId, setGroupId] = useState('');
   const [creating, setCreating] = useState<{ seed?: PlanSeed } | null>(null);
+  const [isGenerating, setIsGenerating] = useState(false);
   const season = seasons.get(seasonId);
   const group = groups.find(({ id }) => id === groupId);
 
@@ -130,10 +132,17 @@ export function PlansScreen(): ReactNode {
       ) : (
         <ScrollView contentContainerStyle={[padding, styles.empty]}>
           <EmptyState icon="clipboard" title="No plans yet" message="Your first practice is a few taps away.">
+            <Button
+              label="Generate practice"
+              icon="zap"
+              variant="primary"
+              onPress={() => setIsGenerating(true)}
+            />
             <Button label="New plan" icon="plus" onPress={create} />
           </EmptyState>
         </ScrollView>
       )}
+      {isGenerating && <GeneratorSheet source="ai" onClose={() => setIsGenerating(false)} />}
       {creating && <NewPlanSheet {...creating} onClose={() => setCreating(null)} />}
     </TabScreen>
   );
