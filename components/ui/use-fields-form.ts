@@ -26,6 +26,8 @@ export interface FieldsForm<Values> {
 export function useFieldsForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
   initial: NoInfer<Values>,
+  /** An email or a password is wrong until its last character, so such a form waits for the first submit. */
+  firstCheck: 'onChange' | 'onSubmit' = 'onChange',
 ): FieldsForm<Values> {
   const form = useForm<Values>({
     resolver: zodResolver(schema),
@@ -51,7 +53,7 @@ export function useFieldsForm<Values extends FieldValues>(
           shouldDirty: true,
         });
         // Every field, since moving a start date can make the end date wrong.
-        void form.trigger();
+        if (firstCheck === 'onChange' || isSubmitted) void form.trigger();
       },
     }),
     submit: (onValid) => () => void form.handleSubmit((valid) => onValid(valid))(),
