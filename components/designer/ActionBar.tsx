@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ToolButton } from '@/components/designer/ToolButton';
+import { useIsWide } from '@/components/ui/use-is-wide';
 import { colors, space } from '@/constants/theme';
 import type { Court } from '@/types/drill';
 import type { Frame } from '@/utils/designer/camera';
@@ -10,17 +11,18 @@ import { nudge, WAYS } from '@/utils/designer/shortcuts';
 import { viewWord } from '@/utils/diagram/vocabulary';
 import { capitalize } from '@/utils/format';
 
+export type ActionBarSheet = 'step' | 'details' | 'feedback';
+
 interface Props {
   design: Design;
   frame: Frame;
   dispatch: Dispatch;
-  onEditStep: () => void;
-  /** Left out where the details are always on show. */
-  onEditDetails?: () => void;
+  onOpen: (sheet: ActionBarSheet) => void;
 }
 
 /** Undo and redo, beside whatever can be done to the selection or, without one, to the drill. */
-export function ActionBar({ design, frame, dispatch, onEditStep, onEditDetails }: Props): ReactNode {
+export function ActionBar({ design, frame, dispatch, onOpen }: Props): ReactNode {
+  const isWide = useIsWide();
   const { court } = design.drill;
   const { tool, past, future } = design.editor;
   const { object, line } = selectionOf(design);
@@ -82,8 +84,9 @@ export function ActionBar({ design, frame, dispatch, onEditStep, onEditDetails }
           onPress={does({ type: 'details', values: { court: otherView } })}
         />
         <ToolButton word="Mirror" icon="columns" onPress={does({ type: 'mirror' })} />
-        <ToolButton word="Edit step" icon="edit-3" onPress={onEditStep} />
-        {onEditDetails && <ToolButton word="Details" icon="file-text" onPress={onEditDetails} />}
+        <ToolButton word="Edit step" icon="edit-3" onPress={() => onOpen('step')} />
+        {!isWide && <ToolButton word="Details" icon="file-text" onPress={() => onOpen('details')} />}
+        <ToolButton word="Feedback" label="AI feedback" icon="zap" onPress={() => onOpen('feedback')} />
       </>
     );
   }

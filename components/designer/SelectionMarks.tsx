@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
+import { MARKER } from '@/constants/diagram';
 import { colors } from '@/constants/theme';
 import type { Court, DiagramObject, Line, Point } from '@/types/drill';
 import { turnHandleOf } from '@/utils/designer/hit-test';
@@ -67,14 +68,30 @@ export function SelectionHandles({ court, object, line, zoom }: Props): ReactNod
   if (!line) return null;
   // A straight line shows a handle in its middle, to say that it can be bent.
   const points = line.points.length === 2 ? [...line.points, pointAlong(court, line, 0.5)] : line.points;
-  return points.map((point, index) => (
-    <Circle
-      key={index}
-      transform={onScreenAt(toCanvas(court, point))}
-      r={6}
-      fill={colors.accent}
-      stroke={colors.onAccent}
-      strokeWidth={1.5}
-    />
-  ));
+  // An end that is on an object is a ring, which leaves the number readable.
+  const isOnObject = (index: number): boolean =>
+    Boolean(index === 0 ? line.fromId : index === line.points.length - 1 && line.toId);
+  return points.map((point, index) => {
+    const at = toCanvas(court, point);
+    return isOnObject(index) ? (
+      <Circle
+        key={index}
+        cx={at.x}
+        cy={at.y}
+        r={MARKER.playerRadius + HALO / 2}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={HALO - 1}
+      />
+    ) : (
+      <Circle
+        key={index}
+        transform={onScreenAt(at)}
+        r={6}
+        fill={colors.accent}
+        stroke={colors.onAccent}
+        strokeWidth={1.5}
+      />
+    );
+  });
 }

@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionBar } from '@/components/designer/ActionBar';
+import { ActionBar, type ActionBarSheet } from '@/components/designer/ActionBar';
 import { DesignerCanvas } from '@/components/designer/DesignerCanvas';
+import { StatusLine } from '@/components/designer/StatusLine';
 import { StepStrip } from '@/components/designer/StepStrip';
 import { Toolbar } from '@/components/designer/Toolbar';
 import type { Viewport } from '@/components/designer/use-viewport';
-import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { type Design, type Dispatch, selectionOf, shownStep, stepsOf } from '@/utils/designer/editor';
-import { hintFor } from '@/utils/designer/hint';
 
 interface Props {
   design: Design;
   viewport: Viewport;
   dispatch: Dispatch;
-  onEditStep: () => void;
-  onEditDetails?: () => void;
+  onOpen: (sheet: ActionBarSheet) => void;
 }
 
 const DOCK_WIDTH = 360;
@@ -24,15 +22,14 @@ const DOCK_WIDTH = 360;
 const LOW_WINDOW = 480;
 
 /** The court, as large as it can be, with the tools under the thumb. */
-export function Workbench({ design, viewport, dispatch, onEditStep, onEditDetails }: Props): ReactNode {
+export function Workbench({ design, viewport, dispatch, onOpen }: Props): ReactNode {
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const isLow = height < LOW_WINDOW && width > height + DOCK_WIDTH / 2;
   const { drill, editor } = design;
   const { frame, onRoomLayout } = viewport;
   const step = shownStep(design);
-  const { object, line } = selectionOf(design);
-  const caption = object || line ? '' : step.caption;
+  const { line } = selectionOf(design);
 
   return (
     <View style={[styles.fill, isLow && styles.sideBySide, { paddingBottom: Math.max(bottom, space.xs) }]}>
@@ -40,17 +37,7 @@ export function Workbench({ design, viewport, dispatch, onEditStep, onEditDetail
         <View style={styles.room} onLayout={onRoomLayout}>
           {frame.zoom > 0 && <DesignerCanvas design={design} viewport={viewport} dispatch={dispatch} />}
         </View>
-        <View style={styles.caption}>
-          <Text
-            variant="small"
-            color={caption ? 'text' : 'textFaint'}
-            centered
-            numberOfLines={2}
-            maxFontSizeMultiplier={1}
-          >
-            {caption || hintFor(design)}
-          </Text>
-        </View>
+        <StatusLine design={design} />
       </View>
       <View style={[styles.dock, isLow && styles.sideDock]}>
         <View style={styles.bars}>
@@ -64,13 +51,7 @@ export function Workbench({ design, viewport, dispatch, onEditStep, onEditDetail
             />
           </View>
           <View style={styles.bar}>
-            <ActionBar
-              design={design}
-              frame={frame}
-              dispatch={dispatch}
-              onEditStep={onEditStep}
-              onEditDetails={onEditDetails}
-            />
+            <ActionBar design={design} frame={frame} dispatch={dispatch} onOpen={onOpen} />
           </View>
         </View>
         <View style={!isLow && width >= DOCK_WIDTH + 2 * space.sm && styles.inset}>
@@ -91,8 +72,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   room: { flex: 1, alignItems: 'center', justifyContent: 'center', marginHorizontal: space.sm },
-  // One height whatever it says, so that the court never shifts under a finger.
-  caption: { height: 38, justifyContent: 'center', paddingHorizontal: space.md },
   dock: { gap: space.xs },
   sideDock: { width: DOCK_WIDTH, justifyContent: 'center', marginRight: space.sm },
   bars: {

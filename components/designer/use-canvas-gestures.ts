@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Viewport } from '@/components/designer/use-viewport';
@@ -25,6 +25,7 @@ export function useCanvasGestures(
 ): CanvasGestures {
   const trail = useSharedValue<Point[]>([]);
   const touchedDownAt = useSharedValue<Point>({ x: 0, y: 0 });
+  const focus = useSharedValue<Point>({ x: 0, y: 0 });
   const pinchStart = useSharedValue<{ camera: Camera; focus: Point } | null>(null);
 
   const gesture = useMemo(() => {
@@ -68,20 +69,28 @@ export function useCanvasGestures(
         else scheduleOnRN(dispatch, { type: 'stop' });
       });
 
+    const followFingers = ({ allTouches: [first, second] }: GestureTouchEvent): void => {
+      'worklet';
+      if (first && second) focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    };
+
     const pinch = Gesture.Pinch()
-      .onStart(({ focalX, focalY }) => {
+      // A pinch's own focal point is measured from the window on the web, and from the view on phones.
+      .onTouchesDown(followFingers)
+      .onTouchesMove(followFingers)
+      .onStart(() => {
         'worklet';
-        pinchStart.set({ camera: liveCamera.get(), focus: { x: focalX, y: focalY } });
+        pinchStart.set({ camera: liveCamera.get(), focus: focus.get() });
         // On iOS a second finger doesn't cancel the first one's drag.
         scheduleOnRN(dispatch, { type: 'stop' });
         // Any part of the court may come into view, so all of it is drawn.
         scheduleOnRN(drawFor, WHOLE_COURT);
       })
-      .onUpdate(({ focalX, focalY, scale, numberOfPointers }) => {
+      .onUpdate(({ scale, numberOfPointers }) => {
         'worklet';
         const start = pinchStart.get();
         if (!start || numberOfPointers < 2) return;
-        liveCamera.set(pinched(frame, start.camera, start.focus, { x: focalX, y: focalY }, scale));
+        liveCamera.set(pinched(frame, start.camera, start.focus, focus.get(), scale));
       })
       .onEnd(() => {
         'worklet';
@@ -90,7 +99,7 @@ export function useCanvasGestures(
       });
 
     return Gesture.Race(tap, Gesture.Simultaneous(drag, pinch));
-  }, [dispatch, drawFor, frame, liveCamera, pinchStart, touchedDownAt, trail]);
+  }, [dispatch, drawFor, focus, frame, liveCamera, pinchStart, touchedDownAt, trail]);
 
   return { gesture, trail };
 }

@@ -1,8 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DiagramLegend } from '@/components/diagram/DiagramLegend';
-import { DiagramView } from '@/components/diagram/DiagramView';
-import { IconButton } from '@/components/ui/Button';
+import type { ReactNode } from 'react';
+import { StepPager } from '@/components/drill/StepPager';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Badge } from '@/components/ui/Status';
@@ -10,56 +7,6 @@ import { Text } from '@/components/ui/Text';
 import type { DrillFields } from '@/types/drill';
 import { drillFacts } from '@/utils/drill/drill-facts';
 import { inOrder } from '@/utils/edits/ordered-items';
-
-const DIAGRAM_HEIGHT = 320;
-
-function StepPager({ drill }: { drill: DrillFields }): ReactNode {
-  const [index, setIndex] = useState(0);
-  const [width, setWidth] = useState(0);
-  const steps = inOrder(drill.steps);
-  const step = steps[index];
-  const position = `Step ${index + 1} of ${steps.length || 1}`;
-  const hasPages = steps.length > 1;
-  return (
-    <Column gap="snug">
-      <View style={styles.centered} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <DiagramView
-          court={drill.court}
-          step={step}
-          maxWidth={width}
-          maxHeight={DIAGRAM_HEIGHT}
-          mayTurn
-          label={position}
-        />
-      </View>
-      <View style={styles.centered}>
-        <DiagramLegend surface={drill.court.surface} steps={steps} />
-      </View>
-      <Row top>
-        {hasPages && (
-          <IconButton
-            label="Previous step"
-            icon="chevron-left"
-            disabled={index === 0}
-            onPress={() => setIndex(index - 1)}
-          />
-        )}
-        <Column fill gap="xs" aria-live="polite" style={styles.centered}>
-          {hasPages && <Text variant="caption">{position}</Text>}
-          <Text centered>{step?.caption}</Text>
-        </Column>
-        {hasPages && (
-          <IconButton
-            label="Next step"
-            icon="chevron-right"
-            disabled={index >= steps.length - 1}
-            onPress={() => setIndex(index + 1)}
-          />
-        )}
-      </Row>
-    </Column>
-  );
-}
 
 /** A short opening such as "Set-up:" stands out. */
 function Paragraph({ words }: { words: string }): ReactNode {
@@ -99,7 +46,7 @@ export function DrillPreview({ drill }: { drill: DrillFields }): ReactNode {
           <Badge key={fact} label={fact} />
         ))}
       </Row>
-      <StepPager drill={drill} />
+      <StepPager court={drill.court} steps={inOrder(drill.steps)} />
       {drill.description !== '' && (
         <Section title="Description">
           {drill.description.split(/\n{2,}/).map((words, index) => (
@@ -117,5 +64,3 @@ export function DrillPreview({ drill }: { drill: DrillFields }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ centered: { alignItems: 'center' } });

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { createStore, useStore } from 'zustand';
-import { showError } from '@/hooks/notices';
 import { useReadTables } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { drillChanges } from '@/utils/designer/drill-changes';
@@ -21,7 +20,6 @@ export function useDesigner(drillId: string): { editor: Editor; dispatch: Dispat
       if (!drill) return;
       const next = reduce({ drill, editor: store.getState() }, action, newId());
       const changes = drillChanges(drill, next.drill);
-      if (next.refusal) showError(next.refusal);
       const isKept = changes.length === 0 || save(changeRecord('drills', drillId, changes));
       store.setState(isKept ? next.editor : { activity: FIRST_EDITOR.activity });
     },

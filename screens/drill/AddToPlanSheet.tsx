@@ -20,7 +20,13 @@ import { newId } from '@/utils/ids';
 import { newPlanFields, planTitle } from '@/utils/plan/new-plan';
 import { addDrillBlock } from '@/utils/plan/plan-changes';
 
-export function AddToPlanSheet({ drill, onClose }: { drill: ListedDrill; onClose: () => void }): ReactNode {
+interface Props {
+  drill: ListedDrill;
+  onAdded: () => void;
+  onClose: () => void;
+}
+
+export function AddToPlanSheet({ drill, onAdded, onClose }: Props): ReactNode {
   const coach = useCoach();
   const today = useToday();
   const readTables = useReadTables();
@@ -31,7 +37,7 @@ export function AddToPlanSheet({ drill, onClose }: { drill: ListedDrill; onClose
 
   function addTo(plan: Plan | undefined): void {
     if (!plan || !save(addDrillBlock(plan, drill, coach.id, readTables().drills), plan.ownerId)) return;
-    onClose();
+    onAdded();
     showNotice(`Added to ${planTitle(plan)}`, {
       label: 'Open',
       onPress: () => router.push(`/plan/${plan.id}`),

@@ -1,6 +1,7 @@
 import { Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ActionBarSheet } from '@/components/designer/ActionBar';
 import { TextSheet } from '@/components/designer/TextSheet';
 import { useViewport } from '@/components/designer/use-viewport';
 import { Workbench } from '@/components/designer/Workbench';
@@ -12,10 +13,11 @@ import { useIsWide } from '@/components/ui/use-is-wide';
 import { LIMITS } from '@/constants/limits';
 import { colors, radius, space } from '@/constants/theme';
 import { useDesigner } from '@/hooks/drill/use-designer';
-import { useKeyPresses } from '@/hooks/drill/use-key-presses';
+import { useBrowserInput } from '@/hooks/drill/use-browser-input';
 import { useNewDrillExit } from '@/hooks/drill/use-new-drill-exit';
 import { showNotice } from '@/hooks/notices';
 import { useRecord } from '@/hooks/use-records';
+import { DrillFeedbackSheet } from '@/screens/ai/DrillFeedbackSheet';
 import { DrillDetails } from '@/screens/drill/DrillDetails';
 import { DrillMenu } from '@/screens/drill/DrillMenu';
 import { StepSheet } from '@/screens/drill/StepSheet';
@@ -37,13 +39,13 @@ function Designer({ drill }: { drill: Drill }): ReactNode {
   const { editor, dispatch } = useDesigner(drill.id);
   const viewport = useViewport(drill.court);
   const isWide = useIsWide();
-  const [sheet, setSheet] = useState<'details' | 'step' | 'menu' | 'name' | null>(null);
+  const [sheet, setSheet] = useState<ActionBarSheet | 'menu' | 'name' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const design = { drill, editor };
   const { object, line } = selectionOf(design);
   const endLabel = (): void => dispatch({ type: 'endLabel' });
 
-  useKeyPresses((press) => {
+  useBrowserInput((press) => {
     const action = shortcutFor(press, viewport.frame, Boolean(object ?? line));
     if (action) dispatch(action);
     return action !== null;
@@ -82,13 +84,7 @@ function Designer({ drill }: { drill: Drill }): ReactNode {
         <UpdatedBanner kind="drills" id={drill.id} />
       </View>
       <View style={[styles.panes, isWide && styles.widePanes]}>
-        <Workbench
-          design={design}
-          viewport={viewport}
-          dispatch={dispatch}
-          onEditStep={() => setSheet('step')}
-          onEditDetails={isWide ? undefined : () => setSheet('details')}
-        />
+        <Workbench design={design} viewport={viewport} dispatch={dispatch} onOpen={setSheet} />
         {isWide && (
           <ScrollView
             role="region"
@@ -111,6 +107,7 @@ function Designer({ drill }: { drill: Drill }): ReactNode {
         </Sheet>
       )}
       {sheet === 'step' && <StepSheet design={design} dispatch={dispatch} onClose={closeSheet} />}
+      {sheet === 'feedback' && <DrillFeedbackSheet drillId={drill.id} onClose={closeSheet} />}
       {sheet === 'menu' && <DrillMenu drill={drill} onDeleted={() => goBack(LIBRARY)} onClose={closeSheet} />}
       {sheet === 'name' && (
         <TextSheet

@@ -7,9 +7,11 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { openDrill, useDrillActions } from '@/hooks/drill/use-drill-actions';
 import { showNotice } from '@/hooks/notices';
+import { printDrill } from '@/hooks/practice/print';
 import { useTable } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { DrillFeedbackSheet } from '@/screens/ai/DrillFeedbackSheet';
 import { AddToPlanSheet } from '@/screens/drill/AddToPlanSheet';
 import type { Drill } from '@/types/records';
 import { plansUsing } from '@/utils/drill/drill-uses';
@@ -31,6 +33,7 @@ export function DrillMenu({ drill, onDeleted, onClose }: Props): ReactNode {
   const today = useToday();
   const uses = useMemo(() => upcomingFirst(plansUsing(drill, plans), today), [drill, plans, today]);
   const [chosen, setChosen] = useState<'add' | 'uses' | 'feedback' | 'delete' | null>(null);
+  const back = (): void => setChosen(null);
   const usage = `Used in ${countOf(uses.length, 'plan')}`;
 
   function makeCopy(): void {
@@ -47,27 +50,13 @@ export function DrillMenu({ drill, onDeleted, onClose }: Props): ReactNode {
     showNotice('Drill deleted');
   }
 
-  if (chosen === 'add') return <AddToPlanSheet drill={drill} onClose={onClose} />;
-  if (chosen === 'uses') {
-    return (
-      <Sheet tall title={usage} onClose={onClose}>
-        <PlanChoices
-          plans={uses}
-          today={today}
-          empty={<EmptyState icon="clipboard" title="Not in a plan" message="No plan uses this drill now." />}
-          onChoose={(plan) => {
-            onClose();
-            router.push(`/plan/${plan.id}`);
-          }}
-        />
-      </Sheet>
-    );
-  }
   return (
     <Sheet title={drillName(drill)} onClose={onClose}>
       <ListGroup>
         <ListRow icon="plus-circle" title="Add to plan" onPress={() => setChosen('add')} />
         {uses.length > 0 && <ListRow icon="clipboard" title={usage} onPress={() => setChosen('uses')} />}
+        <ListRow icon="zap" title="AI feedback" onPress={() => setChosen('feedback')} />
+        <ListRow icon="printer" title="Print" trailing={null} onPress={() => void printDrill(drill)} />
         <ListRow icon="copy" title="Duplicate" trailing={null} onPress={makeCopy} />
         {drill.ownerId === uid && (
           <ListRow
@@ -79,6 +68,23 @@ export function DrillMenu({ drill, onDeleted, onClose }: Props): ReactNode {
           />
         )}
       </ListGroup>
+      {chosen === 'add' && <AddToPlanSheet drill={drill} onAdded={onClose} onClose={back} />}
+      {chosen === 'feedback' && <DrillFeedbackSheet drillId={drill.id} onClose={back} />}
+      {chosen === 'uses' && (
+        <Sheet tall title={usage} onClose={back}>
+          <PlanChoices
+            plans={uses}
+            today={today}
+            empty={
+              <EmptyState icon="clipboard" title="Not in a plan" message="No plan uses this drill now." />
+            }
+            onChoose={(plan) => {
+              onClose();
+              router.push(`/plan/${plan.id}`);
+            }}
+          />
+        </Sheet>
+      )}
       {chosen === 'delete' && (
         <ConfirmDialog
           title="Delete this drill?"
@@ -89,7 +95,7 @@ export function DrillMenu({ drill, onDeleted, onClose }: Props): ReactNode {
           }
           confirmLabel="Delete"
           onConfirm={deleteDrill}
-          onCancel={() => setChosen(null)}
+          onCancel={back}
         />
       )}
     </Sheet>

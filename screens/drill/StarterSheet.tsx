@@ -33,7 +33,7 @@ export function StarterSheet({
   return (
     <Sheet title={starter.name} onClose={onClose} footer={footer}>
       <DrillPreview drill={starter} />
-      {isAdding && <AddToPlanSheet drill={starter} onClose={() => setIsAdding(false)} />}
+      {isAdding && <AddToPlanSheet drill={starter} onAdded={onClose} onClose={() => setIsAdding(false)} />}
     </Sheet>
   );
 }

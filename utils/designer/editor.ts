@@ -34,6 +34,8 @@ export interface Editor {
   readonly future: readonly Revision[];
   /** Names the text being typed or the object being nudged, so that the whole run is one undo. */
   readonly run: string | null;
+  /** Why the last action changed nothing. */
+  readonly refusal: string | null;
 }
 
 export interface Design {
@@ -89,6 +91,7 @@ export const FIRST_EDITOR: Editor = {
   past: [],
   future: [],
   run: null,
+  refusal: null,
 };
 
 /** Two coaches can each delete one of the last two steps, which leaves a blank one to draw on. */

@@ -8,7 +8,7 @@ export function hintFor(design: Design): string {
   if (activity.state === 'playing') return '';
   if (tool.name === 'move') return 'Tap where it should go, or use the arrows.';
   if (line) return 'Drag to reshape, or pick another kind below.';
-  if (object) return 'Drag to move. The handle rotates it.';
+  if (object && tool.name !== 'line') return 'Drag to move. The handle rotates it.';
   if (tool.name === 'object') return 'Tap the court once for each.';
   if (tool.name === 'line') return 'Draw from where it starts to where it ends.';
   if (objects.length === 0) return 'Drag a player on, or pick a tool and tap.';

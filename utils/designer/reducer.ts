@@ -78,17 +78,17 @@ function withUsableTool(design: Design): Design {
   return isStranded ? withEditor(design, { tool: SELECT_TOOL }) : design;
 }
 
-/** All editing goes through here. `id` names whatever the action adds, and `refusal` is a message for the coach. */
-export function reduce(design: Design, action: Action, id: string): Design & { refusal?: string } {
+/** All editing goes through here. `id` names whatever the action adds. */
+export function reduce(design: Design, action: Action, id: string): Design {
   // Every action ends what the coach was doing, unless it says what comes next.
-  const resting = withEditor(design, { activity: IDLE, stepId: shownStep(design).id });
+  const resting = withEditor(design, { activity: IDLE, refusal: null, stepId: shownStep(design).id });
   const next = withUsableTool(apply(resting, design.editor.activity, action, id));
   const refusal = limitPassed(next.drill);
-  if (refusal) return { ...resting, refusal };
+  if (refusal) return withEditor(resting, { refusal });
   if (action.type !== 'undo' && action.type !== 'redo') return remember(design.drill, next, action);
 
   const isOverruled = next.editor.past !== design.editor.past && isEqual(next.drill, design.drill);
   return isOverruled
-    ? { ...next, refusal: `Nothing to ${action.type} there: it has been changed again since.` }
+    ? withEditor(next, { refusal: `Can't ${action.type} that: it has been changed since.` })
     : next;
 }
