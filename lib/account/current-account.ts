@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { auth } from '@/lib/firebase/app';
 import { connectServer } from '@/lib/firebase/server';
 import { deviceStore } from '@/lib/storage/device-store';
-import { parseJson } from '@/lib/storage/key-value-store';
+import { parseJson, within } from '@/lib/storage/key-value-store';
 import type { Stop } from '@/lib/sync/ports';
 import { joinTabs } from '@/lib/sync/tabs';
 import { openWorkspace, type Workspace } from '@/lib/sync/workspace';
@@ -23,12 +23,20 @@ export type AccountState =
 
 export const currentAccount = createStore<AccountState>(() => ({ status: 'starting' }));
 
+/** Auth may notice a deletion, and sign the coach out, before the server's own answer arrives. */
+let uidBeingDeleted: string | null = null;
+
+export function expectDeletionOf(uid: string | null): void {
+  uidBeingDeleted = uid;
+}
+
 async function switchTo(identity: Identity | null): Promise<void> {
   const current = currentAccount.getState();
   if (current.status === 'signedIn') {
     if (current.workspace.uid === identity?.uid) return;
     current.workspace.close();
     await current.workspace.discardMirror();
+    if (current.workspace.uid === uidBeingDeleted) await within(deviceStore, uidBeingDeleted).clear('');
   }
   // With storage full the coach is still let in; only the next start has to wait for Auth.
   await deviceStore.write([[REMEMBERED_KEY, identity && JSON.stringify(identity)]]).catch(() => {});

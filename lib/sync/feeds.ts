@@ -23,11 +23,16 @@ interface Needs {
   onReach(isReached: boolean): void;
 }
 
-async function followGroups({ uid, groupFeeds, savedQuery, publish }: Needs): Promise<Stop[]> {
+async function followGroups(
+  { uid, groupFeeds, savedQuery, publish }: Needs,
+  onWhole: () => void,
+): Promise<Stop[]> {
   const query = savedQuery({ path: 'coachGroups', where: [['memberIds', 'array-contains', uid]] });
   const onGroups = (): void => {
-    const groups = parseEach(coachGroupSchema, query.result.getState().documents ?? []);
+    const { documents } = query.result.getState();
+    const groups = parseEach(coachGroupSchema, documents ?? []);
     publish({ groups });
+    if (documents) onWhole();
     groupFeeds.follow(groups.filter(({ ownerId }) => ownerId !== uid));
   };
   await query.restored;
@@ -47,10 +52,15 @@ export async function startFeeds(needs: Needs): Promise<Stop[]> {
     },
     () => onReach(false),
   );
+  const kinds = RECORD_KINDS.filter((kind) => kind !== 'coaches');
+  const awaited = new Set<string>(['groups', ...kinds]);
+  const onWhole = (feed: string) => (): void => {
+    if (awaited.delete(feed) && awaited.size === 0) publish({ hasEveryRecord: true });
+  };
   const others = await Promise.all([
-    followGroups(needs),
-    ...RECORD_KINDS.filter((kind) => kind !== 'coaches').map((kind) =>
-      followOwnRecords(server, mirror, within(cache, 'cursors'), uid, kind),
+    followGroups(needs, onWhole('groups')),
+    ...kinds.map((kind) =>
+      followOwnRecords(server, mirror, within(cache, 'cursors'), uid, kind, onWhole(kind)),
     ),
     ...(Object.keys(CONTENT_SCHEMAS) as ContentKind[]).map((kind) =>
       followContent(server, within(cache, 'content'), kind, (items) => publish({ [kind]: items })),

@@ -31,16 +31,21 @@ function advance(cursor: Cursor | undefined, mirror: Mirror, kind: RecordKind): 
   return { since: Math.max(0, Math.min(newest, earliestServerTime - TRAIL_MS)), newest, seenAt, revTotal };
 }
 
-/** Follows one kind of the coach's own records, reading only what has changed since the last run. */
+/**
+ * Follows one kind of the coach's own records, reading only what has changed since the last run.
+ * `onWhole` is called whenever the mirror is known to hold all of them.
+ */
 export async function followOwnRecords(
   server: Server,
   mirror: Mirror,
   cursors: KeyValueStore,
   uid: string,
   kind: RecordKind,
+  onWhole: () => void,
 ): Promise<Stop> {
   const saved = cursorSchema.safeParse(parseJson(await cursors.read(kind))).data;
   let cursor = saved?.revTotal === advance(undefined, mirror, kind).revTotal ? saved : undefined;
+  if (cursor) onWhole();
 
   function listen(): Stop {
     const updatedAfter = cursor?.since ?? 0;
@@ -49,6 +54,7 @@ export async function followOwnRecords(
       // Saved after the records, so that it never runs ahead of them.
       cursor = advance(cursor, mirror, kind);
       void cursors.write([[kind, JSON.stringify(cursor)]]);
+      onWhole();
       if (ids.length > LARGE_RESULT && cursor.since > updatedAfter + TRAIL_MS) {
         stop();
         stop = listen();

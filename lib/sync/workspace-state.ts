@@ -14,6 +14,8 @@ export interface WorkspaceState {
   readonly deviceValues: Readonly<Record<string, unknown>>;
   /** Until then, a missing profile may only be one that hasn't arrived. */
   readonly hasServerAnswered: boolean;
+  /** False during a first sync, and after the mirror has been evicted or damaged until it is whole again. */
+  readonly hasEveryRecord: boolean;
   /** What the latest sign suggests. Nothing waits on it. */
   readonly isOnline: boolean;
   readonly unsentCount: number;
@@ -29,6 +31,7 @@ export const INITIAL_STATE: WorkspaceState = {
   starterDrills: undefined,
   deviceValues: {},
   hasServerAnswered: false,
+  hasEveryRecord: false,
   isOnline: true,
   unsentCount: 0,
   isStorageFull: false,

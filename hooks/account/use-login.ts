@@ -1,0 +1,8 @@
+import { useAccount } from '@/hooks/use-account';
+import { hasPassword } from '@/lib/account/sign-in';
+
+/** How the coach signs in. It is known before they have a profile. */
+export function useLogin(): { email: string; hasPassword: boolean } {
+  const account = useAccount();
+  return { email: account.status === 'signedIn' ? account.email : '', hasPassword: hasPassword() };
+}
