@@ -38,6 +38,7 @@
       }
       select {
         appearance: none;
+        font-family: inherit;
         text-overflow: ellipsis;
       }
       textarea {

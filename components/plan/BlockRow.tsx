@@ -6,12 +6,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Stepper } from '@/components/ui/Stepper';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/components/ui/use-is-wide';
 import { LIMITS } from '@/constants/limits';
 import { blockKindColors, colors, radius, space, TOUCH_TARGET } from '@/constants/theme';
 import type { Block } from '@/types/plan';
 import type { Drill } from '@/types/records';
 import { inOrder } from '@/utils/edits/ordered-items';
-import { formatTime, joinFacts } from '@/utils/format';
+import { capitalize, formatTime, joinFacts } from '@/utils/format';
 import { blockTitle, intensityName } from '@/utils/plan/blocks';
 
 const THUMBNAIL = 40;
@@ -32,6 +33,7 @@ export const BlockRow = memo(function BlockRow({
   onMinutes,
 }: Props): ReactNode {
   const drag = useReorderableDrag();
+  const isWide = useIsWide();
   const title = blockTitle(block);
   return (
     <View testID="block" style={styles.row}>
@@ -55,6 +57,7 @@ export const BlockRow = memo(function BlockRow({
             {joinFacts(
               formatTime(startTime),
               block.stations && `${block.stations.length} stations`,
+              isWide && capitalize(block.kind),
               intensityName(block.intensity),
               block.notes.trim(),
             )}
@@ -93,13 +96,14 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space.xs },
-  handle: { alignItems: 'center', justifyContent: 'center', width: TOUCH_TARGET },
+  handle: { alignItems: 'center', justifyContent: 'center', width: TOUCH_TARGET, marginRight: -space.xs },
   main: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     minHeight: 60,
+    marginRight: -space.sm,
     paddingVertical: space.xs,
   },
   words: { flex: 1 },

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlanStatusBadge } from '@/components/plan/PlanStatusBadge';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
-import { Badge } from '@/components/ui/Status';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
@@ -31,6 +31,7 @@ export const PlanRow = memo(function PlanRow({
 }: Props): ReactNode {
   const [year, , day] = plan.date.split('-');
   const isToday = plan.date === today;
+  const untitledFocus = plan.focusTags.filter((tag) => !plan.title.toLowerCase().includes(tag));
   return (
     <Tappable testID="plan-row" onPress={() => onPress(plan)} style={styles.row}>
       <View style={[styles.date, isToday && styles.today]}>
@@ -57,9 +58,13 @@ export const PlanRow = memo(function PlanRow({
           <View>
             <PlanStatusBadge plan={plan} />
           </View>
-          {groupName ? <Badge icon="users" label={groupName} /> : null}
+          {groupName ? (
+            <View accessible role="img" aria-label={`Shared with ${groupName}`}>
+              <Icon name="users" size={14} color="textFaint" />
+            </View>
+          ) : null}
           <Text variant="small" color="textFaint" numberOfLines={1} style={styles.focus}>
-            {joinFacts(`${plan.ageGroup} ${plan.sport}`, plan.focusTags.join(', '))}
+            {joinFacts(`${plan.ageGroup} ${plan.sport}`, untitledFocus.join(', '))}
           </Text>
         </Row>
       </Column>

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +52,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     );
   }
   return (
-    <View role="navigation" style={[styles.dock, { bottom: Math.max(insets.bottom, space.gutter) }]}>
+    <View role="navigation" style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.gutter) }]}>
+      <LinearGradient
+        colors={['transparent', colors.page]}
+        locations={[0, 0.7]}
+        style={StyleSheet.absoluteFill}
+      />
       <View role="tablist" style={styles.capsule}>
         {tabs}
       </View>
@@ -60,7 +66,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', left: '4%', right: '4%', alignItems: 'center' },
+  dock: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: '4%', alignItems: 'center' },
   capsule: {
     flexDirection: 'row',
     width: '100%',

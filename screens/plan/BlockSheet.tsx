@@ -81,6 +81,8 @@ export function BlockSheet({
         maxLength={LIMITS.titleLength}
         {...field('title')}
       />
+      {!block.stations && <BlockDrill plan={plan} block={block} onLeave={onClose} />}
+      <StationsEditor plan={plan} block={block} />
       <Segmented label="Kind" options={optionsOf(BLOCK_KINDS)} {...field('kind')} />
       <Stepper
         label="Minutes"
@@ -98,8 +100,6 @@ export function BlockSheet({
         maxLength={LIMITS.noteLength}
         {...field('notes')}
       />
-      {!block.stations && <BlockDrill plan={plan} block={block} onLeave={onClose} />}
-      <StationsEditor plan={plan} block={block} />
     </Sheet>
   );
 }

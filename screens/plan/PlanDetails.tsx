@@ -78,10 +78,8 @@ export function PlanDetails({ plan }: { plan: Plan }): ReactNode {
           />
         )}
       </Pair>
-      <Pair>
-        <LocationField ownerId={plan.ownerId} {...field('locationId')} />
-        <LiveTextField label="Area" placeholder="Court 2" maxLength={LIMITS.titleLength} {...field('area')} />
-      </Pair>
+      <LocationField ownerId={plan.ownerId} {...field('locationId')} />
+      <LiveTextField label="Area" placeholder="Court 2" maxLength={LIMITS.titleLength} {...field('area')} />
       <Segmented label="Status" options={optionsOf(PLAN_STATUSES)} {...field('status')} />
       {isOwner && <RosterGroupsField {...field('rosterGroupIds')} />}
       <LiveTextField
