@@ -41,7 +41,7 @@ async function answer(
 ): Promise<unknown> {
   const contract: Contract = CALLABLES[name];
   try {
-    const caller = contract.access === 'coach' ? await asCoach(context, request.auth) : context;
+    const caller = contract.access === 'coach' ? await asCoach(context, request.auth, name) : context;
     const input = contract.input.safeParse(request.data);
     if (!input.success) refuse('invalid', describeError(input.error));
     return await HANDLERS[name](input.data as never, caller as CoachContext);

@@ -2,19 +2,22 @@ import { auth, renewToken } from '@/lib/firebase/app';
 import { call, withCallTimeout } from '@/lib/firebase/call';
 import type { firestore } from '@/lib/firebase/firestore';
 import type { Server, Snapshot } from '@/lib/sync/ports';
-import type { Edit, EditOutcome } from '@/types/edit';
+import type { Edit, EditOutcome, RecordChange } from '@/types/edit';
 import { backoffMs } from '@/utils/async';
 import { cascades, changesProfile } from '@/utils/edits/changes';
 import { pathsRead } from '@/utils/edits/commit';
+import { movesPlanToSeason } from '@/utils/team/practice';
 
 /** The app's transaction makes a request per document; the function reads them all in one. */
 const MOST_DIRECT_READS = 12;
 
+const hasServerFollowUp = (change: RecordChange): boolean =>
+  cascades(change) || changesProfile(change) || movesPlanToSeason(change);
+
 function needsFunction(uid: string, edits: readonly Edit[]): boolean {
   return (
-    edits.some(
-      ({ ownerId, changes }) => ownerId !== uid || changes.some(cascades) || changes.some(changesProfile),
-    ) || pathsRead(uid, edits).length > MOST_DIRECT_READS
+    edits.some(({ ownerId, changes }) => ownerId !== uid || changes.some(hasServerFollowUp)) ||
+    pathsRead(uid, edits).length > MOST_DIRECT_READS
   );
 }
 

@@ -1,12 +1,11 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Progress';
-import { MESSAGES } from '@/constants/messages';
 import { useMarkQueue } from '@/hooks/team/use-marks';
 import { useAccount } from '@/hooks/use-account';
 import { useIsOnline, useWorkspace, useWorkspaceState } from '@/hooks/use-workspace';
 import { OnboardingScreen } from '@/screens/account/OnboardingScreen';
+import { ProfileUnreachable } from '@/screens/account/ProfileUnreachable';
 import { STACK_OPTIONS } from '@/screens/shell/stack-options';
 
 function ProfileGate(): ReactNode {
@@ -21,13 +20,7 @@ function WithoutProfile(): ReactNode {
   const isOnline = useIsOnline();
   if (hasServerAnswered) return <OnboardingScreen />;
   if (isOnline) return <Spinner label="Fetching your plans" />;
-  return (
-    <EmptyState
-      icon="wifi-off"
-      title={MESSAGES.offline}
-      message="This device hasn't got your plans yet. They'll load as soon as you're connected."
-    />
-  );
+  return <ProfileUnreachable />;
 }
 
 /** Guards every screen that needs a signed-in coach with a profile. */
