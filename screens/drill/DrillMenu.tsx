@@ -56,7 +56,7 @@ export function DrillMenu({ drill, onDeleted, onClose }: Props): ReactNode {
         <ListRow icon="plus-circle" title="Add to plan" onPress={() => setChosen('add')} />
         {uses.length > 0 && <ListRow icon="clipboard" title={usage} onPress={() => setChosen('uses')} />}
         <ListRow icon="zap" title="AI feedback" onPress={() => setChosen('feedback')} />
-        <ListRow icon="printer" title="Print" trailing={null} onPress={() => void printDrill(drill)} />
+        <ListRow icon="printer" title="Print" trailing={null} onPress={() => printDrill(drill)} />
         <ListRow icon="copy" title="Duplicate" trailing={null} onPress={makeCopy} />
         {drill.ownerId === uid && (
           <ListRow

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { Drill } from '@/types/records';
 import { type Action, type Design, shownStep, withEditor } from '@/utils/designer/editor';
 import { replay } from '@/utils/designer/replay';
+import { inOrder } from '@/utils/edits/ordered-items';
 
 const UNDO_DEPTH = 500;
 const TYPED_DETAILS = ['name', 'description', 'coachingPoints', 'equipment', 'minutes', 'players', 'sport'];
@@ -31,6 +32,15 @@ export function remember(before: Drill, design: Design, action: Action): Design 
   return withEditor(design, { past: [...earlier, { before: start, after }], future: [], run: openRun });
 }
 
+/** The coach sees what was undone: a step that changed, or the one before a step that has gone. */
+function stepToShow(design: Design, after: Drill): string | null {
+  const before = inOrder(design.drill.steps);
+  const shown = shownStep(design);
+  const changed = inOrder(after.steps).filter((step) => !isEqual(step, design.drill.steps[step.id]));
+  if (changed.length > 0) return (changed.find(({ id }) => id === shown.id) ?? changed[0]!).id;
+  return after.steps[shown.id] ? shown.id : (before[before.indexOf(shown) - 1]?.id ?? null);
+}
+
 /** Takes back the latest revision on one stack, and puts what that really changed on the other. */
 export function travel({ drill, editor }: Design, way: 'undo' | 'redo'): Design {
   const [source, target] = way === 'undo' ? (['past', 'future'] as const) : (['future', 'past'] as const);
@@ -40,6 +50,11 @@ export function travel({ drill, editor }: Design, way: 'undo' | 'redo'): Design 
   const made = isEqual(drill, after) ? [] : [{ before: drill, after }];
   return withEditor(
     { drill: after, editor },
-    { [source]: editor[source].slice(0, -1), [target]: [...editor[target], ...made], run: null },
+    {
+      [source]: editor[source].slice(0, -1),
+      [target]: [...editor[target], ...made],
+      run: null,
+      stepId: stepToShow({ drill, editor }, after),
+    },
   );
 }
