@@ -1,0 +1,1 @@
+export { SharedPlanScreen as default } from '@/screens/share/SharedPlanScreen';
