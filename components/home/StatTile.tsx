@@ -5,8 +5,8 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
 
-/** Longer values are set smaller, so that no word has to break. */
-const FIGURE_LENGTH = 9;
+/** A long word or phrase is set smaller, so that it fits a narrow tile unbroken. */
+const LONG_VALUE = /\S{10}|.{20}/;
 
 interface Props {
   icon: IconName;
@@ -23,7 +23,7 @@ export function StatTile({ icon, label, value, detail, onPress }: Props): ReactN
       <Text variant="caption" style={styles.label}>
         {label}
       </Text>
-      <Text variant={value.length > FIGURE_LENGTH ? 'title' : 'figure'} numberOfLines={3}>
+      <Text variant={LONG_VALUE.test(value) ? 'title' : 'figure'} numberOfLines={3}>
         {value}
       </Text>
       <Text variant="small" numberOfLines={3}>

@@ -5,7 +5,7 @@ import type { FieldsForm } from '@/components/ui/use-fields-form';
 import { type EventForm, movedTo, nextTimeOfDay } from '@/utils/season/event-form';
 import { datePart, daysBetween, joinDateTime, timePart } from '@/utils/wall-clock';
 
-/** Moving the start keeps the length. A practice needs no end date: one that ends before it starts runs past midnight. */
+/** Moving the start keeps the length. A practice needs no end date: an earlier end time is on the next day. */
 export function EventTimeFields({ form }: { form: FieldsForm<EventForm> }): ReactNode {
   const { type, start, end, allDay } = form.values;
   const { onChange: setEnd, error } = form.field('end');

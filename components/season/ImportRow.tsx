@@ -6,10 +6,10 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors, fontSize, radius, space, TOUCH_TARGET } from '@/constants/theme';
-import { capitalize, formatDate, joinFacts } from '@/utils/format';
+import { capitalize, formatDate, formatDay, joinFacts } from '@/utils/format';
 import { EVENT_TYPES, type EventType } from '@/utils/season/event-form';
 import type { PreviewRow } from '@/utils/season/import-choices';
-import { formatWhen } from '@/utils/season/wording';
+import { formatHours } from '@/utils/season/wording';
 
 interface Props {
   row: PreviewRow;
@@ -36,9 +36,10 @@ export function ImportRow({ row, onTick, onSetType }: Props): ReactNode {
           <Text variant="strong" numberOfLines={2}>
             {row.title}
           </Text>
-          <Text variant="small" numberOfLines={3}>
-            {joinFacts(formatWhen(row), row.location)}
+          <Text variant="small" numberOfLines={2}>
+            {joinFacts(formatDay(row.start), row.location)}
           </Text>
+          <Text variant="small">{formatHours(row)}</Text>
           {warning ? (
             <Text variant="small" color="caution">
               {warning}

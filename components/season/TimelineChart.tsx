@@ -13,7 +13,7 @@ import { formatRange } from '@/utils/season/wording';
 
 const MOST_TICKS = 6;
 /** A month's name needs this share of the width. */
-const TICK_ROOM = 0.1;
+const TICK_ROOM = 0.12;
 
 const formatTick = wallClockFormatter({ month: 'short', calendar: 'gregory' });
 const percent = (share: number): `${number}%` => `${share * 100}%`;
@@ -58,13 +58,16 @@ export function TimelineChart({ season, phases, competitionDates, today }: Props
     left: percent(positionIn(season, date, partOfDay)),
   });
   const label = `Timeline, ${formatRange(season)}: ${countOf(phases.length, 'phase')}, ${countOf(competitionDates.length, 'competition')}`;
+  const ticks = [...new Set([season.startDate, ...monthTicks(season, MOST_TICKS)])];
+  const roomAfter = (index: number): number =>
+    positionIn(season, ticks[index + 1] ?? season.endDate) - positionIn(season, ticks[index]!);
   const isUnderWay = isWithin(season, today);
   return (
     <Column gap="snug">
       <Column gap="sm" accessible role="img" aria-label={label} style={styles.plot}>
-        {monthTicks(season, MOST_TICKS).map((month) => (
+        {ticks.map((month, index) => (
           <View key={month} style={[styles.upright, styles.tick, at(month, 0)]}>
-            {positionIn(season, month, 0) < 1 - TICK_ROOM && (
+            {roomAfter(index) > TICK_ROOM && (
               <Text variant="caption" numberOfLines={1}>
                 {formatTick(month)}
               </Text>

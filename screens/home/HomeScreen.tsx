@@ -79,6 +79,7 @@ export function HomeScreen(): ReactNode {
         )}
       </FirstFew>
       <EntryList dated entries={agenda.cancelledToday} />
+      <StatTiles agenda={agenda} today={today} onCreateSeason={() => setSheet('season')} />
     </Column>
   );
   const actions = (
@@ -106,10 +107,7 @@ export function HomeScreen(): ReactNode {
         <SyncTrouble />
         <Panes>
           {isNew ? welcome : overview}
-          <>
-            {!isNew && <StatTiles agenda={agenda} today={today} onCreateSeason={() => setSheet('season')} />}
-            <Shortcuts offersGenerate={agenda.practices.length > 0} onOpen={setSheet} />
-          </>
+          <Shortcuts offersGenerate={agenda.practices.length > 0} onOpen={setSheet} />
         </Panes>
       </Column>
       {(sheet === 'ai' || sheet === 'library') && <GeneratorSheet source={sheet} onClose={close} />}

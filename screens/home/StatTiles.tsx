@@ -63,7 +63,7 @@ export function StatTiles({ agenda: { week, competition }, today, onCreateSeason
             label="Current focus"
             value={focus?.text ?? 'Not set'}
             detail={joinFacts(focusOrigin(focus, today), teamOf(season.id))}
-            onPress={() => openSeason('objectives')}
+            onPress={() => openSeason('goals')}
           />
         </Row>
       )}
@@ -81,7 +81,7 @@ export function StatTiles({ agenda: { week, competition }, today, onCreateSeason
             label="Objectives"
             value={total > 0 ? `${achieved} of ${total}` : 'None yet'}
             detail={total > 0 ? 'Achieved so far' : 'What to aim for'}
-            onPress={() => openSeason('objectives')}
+            onPress={() => openSeason('goals')}
           />
         ) : (
           <StatTile

@@ -10,6 +10,7 @@ import { countOf } from '@/utils/format';
 import type { ScheduleEntry } from '@/utils/season/entries';
 import { deleteEntries, updateEntries } from '@/utils/season/entry-changes';
 import { USUAL_TITLES } from '@/utils/season/event-form';
+import { entryById } from '@/utils/season/schedule';
 import { scopesOf } from '@/utils/season/series';
 
 type Entries = readonly ScheduleEntry[];
@@ -33,8 +34,12 @@ export function CallOffActions({ entry, onDone }: { entry: ScheduleEntry; onDone
   function toggleCancelled(entries: Entries): void {
     const cancelled = !entry.cancelled;
     const changing = entries.filter((other) => other.cancelled !== cancelled);
-    const setTo = (value: boolean): boolean =>
-      saveEdits(updateEntries(changing, () => ({ cancelled: value }), readTables()));
+    function setTo(value: boolean): boolean {
+      // Read afresh: by the time of an undo, the entries have changed.
+      const tables = readTables();
+      const current = changing.flatMap(({ id }) => entryById(tables, id) ?? []);
+      return saveEdits(updateEntries(current, () => ({ cancelled: value }), tables));
+    }
     if (!setTo(cancelled)) return;
     showUndo(`${countOf(changing.length, noun)} ${cancelled ? 'canceled' : 'restored'}`, () =>
       setTo(!cancelled),

@@ -23,7 +23,7 @@ interface Props {
 
 export function EditEventSheet({ entry, season, onClose }: Props): ReactNode {
   const [initial] = useState(() => eventFormOf(entry));
-  const form = useFieldsForm(eventFormSchema(season, { hasPlan: Boolean(entry.plan) }), initial);
+  const form = useFieldsForm(eventFormSchema(season), initial);
   const tables = useScheduleTables();
   const readTables = useReadTables();
   const saveEdits = useSaveEdits();

@@ -39,10 +39,7 @@ export function NewEventSheet({
   onSaved,
   onClose,
 }: Props): ReactNode {
-  const form = useFieldsForm(
-    eventFormSchema(season, { mustRepeat: weekly }),
-    blankEventForm(season, date, type),
-  );
+  const form = useFieldsForm(eventFormSchema(season, weekly), blankEventForm(season, date, type));
   const saveEdits = useSaveEdits();
   const events = newEvents(form.values, season.id);
   const clashes = clashesWith(events, useScheduleTables());

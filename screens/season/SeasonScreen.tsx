@@ -11,7 +11,7 @@ import { useIsWide } from '@/components/ui/use-is-wide';
 import { useCurrentSeason } from '@/hooks/season/use-current-season';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { CalendarView } from '@/screens/season/CalendarView';
-import { ObjectivesView } from '@/screens/season/ObjectivesView';
+import { GoalsView } from '@/screens/season/GoalsView';
 import { ReviewView } from '@/screens/season/ReviewView';
 import { SeasonMenu } from '@/screens/season/SeasonMenu';
 import { SeasonSheet } from '@/screens/season/SeasonSheet';
@@ -24,7 +24,7 @@ import type { Season } from '@/types/records';
 const VIEWS = {
   calendar: CalendarView,
   timeline: TimelineView,
-  objectives: ObjectivesView,
+  goals: GoalsView,
   skills: SkillsView,
   review: ReviewView,
 };

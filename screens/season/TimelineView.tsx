@@ -93,7 +93,7 @@ export function TimelineView({ season, isOwner }: SeasonViewProps): ReactNode {
       <Card hero>
         <Column gap="xs">
           <Text variant="section">{describeProgress(season, today)}</Text>
-          <Text variant="small">{joinFacts(formatRange(season), `${season.ageGroup} ${season.sport}`)}</Text>
+          <Text variant="small">{formatRange(season)}</Text>
         </Column>
         <TimelineChart
           season={season}

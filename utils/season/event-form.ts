@@ -125,18 +125,15 @@ function repeatProblem(form: EventForm, season: Season): string | undefined {
   return undefined;
 }
 
-export function eventFormSchema(
-  season: Season,
-  { hasPlan, mustRepeat }: { hasPlan?: boolean; mustRepeat?: boolean },
-): typeof formSchema {
+export function eventFormSchema(season: Season, mustRepeat: boolean = false): typeof formSchema {
   return formSchema.superRefine((form, context) => {
     const refuse = (field: keyof EventForm, message: string | undefined): void => {
       if (message) context.addIssue({ code: 'custom', path: [field], message });
     };
     const { start, end } = detailsOf(form);
     if (end <= start) refuse('end', 'It must end after it starts.');
-    if (hasPlan && minutesBetween(start, end) > LIMITS.planMinutes)
-      refuse('end', `A planned practice can last at most ${LIMITS.planMinutes} minutes.`);
+    if (form.type === 'practice' && !form.allDay && minutesBetween(start, end) > LIMITS.planMinutes)
+      refuse('end', `A practice can last at most ${LIMITS.planMinutes / 60} hours.`);
     if (repeats(form)) refuse('until', repeatProblem(form, season));
     else if (mustRepeat) refuse('weekdays', 'Choose at least one day.');
   });

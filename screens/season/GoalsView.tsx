@@ -22,7 +22,7 @@ import { sortedByKey } from '@/utils/lists';
 import { objectiveProgress, workOn } from '@/utils/season/objectives';
 import { describeProgress } from '@/utils/season/seasons';
 
-export function ObjectivesView({ season, isOwner }: SeasonViewProps): ReactNode {
+export function GoalsView({ season, isOwner }: SeasonViewProps): ReactNode {
   const today = useToday();
   const save = useSave();
   // Only the dropped ones sink, so that a row doesn't jump from under the finger that ticks it.
