@@ -1,3 +1,4 @@
+import type { RecordChange } from '@/types/edit';
 import type { Plan, Season, SeasonEvent } from '@/types/records';
 
 /** What attendance is taken for. */
@@ -11,4 +12,13 @@ export function practiceOf(
 ): Practice | undefined {
   if (plan || event?.type !== 'practice' || !season) return plan;
   return { id: event.id, ownerId: event.ownerId, seasonId: season.id, rosterGroupIds: season.rosterGroupIds };
+}
+
+/** The plan's answers have to move with it, which only the server can do. */
+export function movesPlanToSeason(change: RecordChange): boolean {
+  return (
+    change.kind === 'plans' &&
+    change.action === 'update' &&
+    change.changes.some(({ path }) => path[0] === 'seasonId')
+  );
 }

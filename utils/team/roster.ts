@@ -12,6 +12,10 @@ export function athletesIn(groups: readonly GroupFields[], athletes: Tables['ath
   return sortedByName([...ids].flatMap((id) => athletes.get(id) ?? []));
 }
 
+export function groupIdsOf(athleteId: string, groups: readonly RosterGroup[]): string[] {
+  return groups.filter(({ athleteIds }) => athleteIds.includes(athleteId)).map(({ id }) => id);
+}
+
 export function groupsByAthlete(groups: readonly RosterGroup[]): Map<string, RosterGroup[]> {
   const byAthlete = new Map<string, RosterGroup[]>();
   for (const group of groups) {

@@ -1,0 +1,1 @@
+export { CoachGroupScreen as default } from '@/screens/team/CoachGroupScreen';
