@@ -15,7 +15,7 @@ export const attendanceHandlers: Handlers<typeof attendanceCallables> = {
     ]);
     const season = await readRecord(db, ownerId, 'seasons', (plan ?? event)?.seasonId ?? null);
     const practice = practiceOf(plan, event, season);
-    if (!practice || !((await mayRead(context, plan)) || (await mayRead(context, season)))) {
+    if (!practice || !((await mayRead(context, plan)) || (await mayRead(context, event && season)))) {
       refuse('denied', 'This practice has been deleted or is no longer shared with you.');
     }
     const changedAt = clock();

@@ -1,7 +1,10 @@
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { deleteAll, drainQuery, nextRevision, readRecord, readRecords } from '@/backend/records';
+import type { RecordChange } from '@/types/edit';
 import { type CascadingKind, FIELD_SCHEMAS, SEASON_PART_KINDS } from '@/types/records';
+import { cascades } from '@/utils/edits/changes';
 import { collectionPath } from '@/utils/edits/records';
+import { movesPlanToSeason } from '@/utils/team/practice';
 
 type Cascade = (db: Firestore, ownerId: string, id: string) => Promise<unknown>;
 
@@ -14,6 +17,28 @@ const dropUnusedAttendance: Cascade = async (db, ownerId, id) => {
   if (holders.some(Boolean)) return;
   await deleteAll(db.collection(collectionPath(ownerId, 'attendance')).where('planId', '==', id));
 };
+
+/** An answer names its season, which decides whose totals it counts in and which group reads it. */
+const moveAttendance: Cascade = async (db, ownerId, id) => {
+  const plan = await readRecord(db, ownerId, 'plans', id);
+  if (!plan) return;
+  await db.runTransaction(async (transaction) => {
+    const answers = await transaction.get(
+      db.collection(collectionPath(ownerId, 'attendance')).where('planId', '==', id),
+    );
+    answers.forEach(({ ref }) => transaction.update(ref, { seasonId: plan.seasonId }));
+  });
+};
+
+const clearAthlete: Cascade = (db, ownerId, id) =>
+  Promise.all([
+    deleteAll(db.collection(collectionPath(ownerId, 'attendance')).where('athleteId', '==', id)),
+    drainQuery(
+      db.collection(collectionPath(ownerId, 'rosterGroups')).where('athleteIds', 'array-contains', id),
+      (batch, { ref }) =>
+        batch.update(ref, { athleteIds: FieldValue.arrayRemove(id), ...nextRevision(ownerId) }),
+    ),
+  ]);
 
 const clearSeason: Cascade = async (db, ownerId, seasonId) => {
   const inSeason = (collection: Parameters<typeof collectionPath>[1]) =>
@@ -57,18 +82,15 @@ const CASCADES: Record<CascadingKind, Cascade> = {
       dropUnusedAttendance(db, ownerId, id),
     ]);
   },
-  athletes: (db, ownerId, id) =>
-    deleteAll(db.collection(collectionPath(ownerId, 'attendance')).where('athleteId', '==', id)),
+  athletes: clearAthlete,
   events: dropUnusedAttendance,
   seasons: clearSeason,
 };
 
-/** Clears up after a deleted record. It is safe to repeat, and leaves alone a record that has been restored. */
-export async function cascadeDelete(
-  db: Firestore,
-  ownerId: string,
-  kind: CascadingKind,
-  id: string,
-): Promise<void> {
-  if (!(await readRecord(db, ownerId, kind, id))) await CASCADES[kind](db, ownerId, id);
+/** Brings along what depends on an applied change. It is safe to repeat, and spares a record that has been restored. */
+export async function cascade(db: Firestore, ownerId: string, change: RecordChange): Promise<void> {
+  if (movesPlanToSeason(change)) await moveAttendance(db, ownerId, change.id);
+  if (cascades(change) && !(await readRecord(db, ownerId, change.kind, change.id))) {
+    await CASCADES[change.kind](db, ownerId, change.id);
+  }
 }

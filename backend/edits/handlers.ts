@@ -1,17 +1,22 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Handlers } from '@/backend/context';
-import { cascadeDelete } from '@/backend/edits/cascades';
+import { cascade } from '@/backend/edits/cascades';
+import { editsLinkingHidden, HIDDEN_LINK } from '@/backend/edits/hidden-links';
 import { refreshMemberName } from '@/backend/groups/membership';
 import { refuse } from '@/backend/refuse';
 import type { editCallables } from '@/types/callables/edits';
-import { cascades, changesProfile } from '@/utils/edits/changes';
+import { changesProfile } from '@/utils/edits/changes';
 import { commitEdits, type Transaction } from '@/utils/edits/commit';
 
 export const editHandlers: Handlers<typeof editCallables> = {
-  async commitEdits({ coachId, edits }, { db, uid, clock }) {
+  async commitEdits({ coachId, edits }, context) {
+    const { db, uid, clock } = context;
     if (coachId !== uid) refuse('signedOut', 'These edits belong to another account.');
+    const revealing = await editsLinkingHidden(context, edits);
+    const allowed = edits.filter((edit) => !revealing.includes(edit));
 
-    const outcomes = await db.runTransaction((transaction) => {
+    const outcomes = await db.runTransaction(async (transaction) => {
+      if (allowed.length === 0) return [];
       const updatedAt = FieldValue.serverTimestamp();
       const adapter: Transaction = {
         getAll: async (paths) =>
@@ -19,15 +24,15 @@ export const editHandlers: Handlers<typeof editCallables> = {
         set: (path, document) => transaction.set(db.doc(path), { ...document, updatedAt }),
         update: (path, fields) => transaction.update(db.doc(path), { ...fields, updatedAt }),
       };
-      return commitEdits(adapter, uid, edits, clock());
+      return commitEdits(adapter, uid, allowed, clock());
     });
 
     // The reply waits for these: if one fails, the app sends the edit again and they run again.
-    const applied = edits
-      .filter((edit, index) => edit.ownerId === uid && 'revs' in outcomes[index]!)
-      .flatMap((edit) => edit.changes);
-    await Promise.all(applied.filter(cascades).map(({ kind, id }) => cascadeDelete(db, uid, kind, id)));
-    if (applied.some(changesProfile)) await refreshMemberName(db, uid);
-    return outcomes;
+    const applied = allowed.filter((_edit, index) => 'revs' in outcomes[index]!);
+    await Promise.all(
+      applied.flatMap(({ ownerId, changes }) => changes.map((change) => cascade(db, ownerId, change))),
+    );
+    if (applied.some(({ changes }) => changes.some(changesProfile))) await refreshMemberName(db, uid);
+    return edits.map((edit) => outcomes[allowed.indexOf(edit)] ?? { editId: edit.id, refusal: HIDDEN_LINK });
   },
 };

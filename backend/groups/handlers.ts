@@ -19,17 +19,17 @@ async function callersGroup({ db, uid }: CoachContext, groupId: string): Promise
   return requireMember((await db.doc(`coachGroups/${groupId}`).get()).data(), uid);
 }
 
-async function requireRoomForGroup({ db, uid }: CoachContext): Promise<void> {
-  const { count } = (await groupsOf(db, uid).count().get()).data();
-  if (count >= LIMITS.groupsPerCoach)
+async function requireRoomForGroup({ db, uid }: CoachContext, groupId: string): Promise<void> {
+  const { docs } = await groupsOf(db, uid).select().get();
+  if (docs.filter(({ id }) => id !== groupId).length >= LIMITS.groupsPerCoach)
     refuse('limit', `A coach can be in at most ${LIMITS.groupsPerCoach} groups.`);
 }
 
 export const groupHandlers: Handlers<typeof groupCallables> = {
   async createGroup({ name }, context) {
     const { db, uid } = context;
-    await requireRoomForGroup(context);
     const reference = db.collection('coachGroups').doc();
+    await requireRoomForGroup(context, reference.id);
     const memberNames = { [uid]: await memberName(db, uid) };
     const group: CoachGroup = {
       id: reference.id,
@@ -47,9 +47,9 @@ export const groupHandlers: Handlers<typeof groupCallables> = {
 
   async joinGroup({ inviteCode }, context) {
     const { db, uid } = context;
-    await requireRoomForGroup(context);
     const invite = await findByCode(context, db.collection('invites'), inviteCode, INVITE_CODE_LENGTH);
     const reference = db.doc(`coachGroups/${invite.get('groupId')}`);
+    await requireRoomForGroup(context, reference.id);
     const name = await memberName(db, uid);
     await db.runTransaction(async (transaction) => {
       const [currentInvite, stored] = await transaction.getAll(invite.ref, reference);

@@ -70,9 +70,9 @@ export function removeMember(
   const reference = db.doc(`coachGroups/${groupId}`);
   return db.runTransaction(async (transaction) => {
     const group = requireMember((await transaction.get(reference)).data(), actorId);
-    if (memberId === group.ownerId) refuse('denied', "The owner can't leave a group, only delete it.");
     if (actorId !== group.ownerId && actorId !== memberId)
       refuse('denied', "Only the group's owner can remove a coach.");
+    if (memberId === group.ownerId) refuse('denied', "The owner can't leave a group, only delete it.");
     if (!group.memberIds.includes(memberId)) return;
 
     await replaceInvite(db, transaction, group);

@@ -61,7 +61,8 @@ export class GroupFeeds {
       const links = await this.server
         .groupLinks(groupId)
         .catch(() => this.refreshLinks(groupId, failures + 1));
-      if (!links || !isFollowed()) return;
+      // A slow answer must not purge what a later one has brought.
+      if (!links || !isFollowed() || this.linkTimers.get(groupId) !== timer) return;
       this.mirror.accept(linksFeed(groupId), links);
       this.mirror.retain(
         linksFeed(groupId),
@@ -69,7 +70,8 @@ export class GroupFeeds {
       );
     };
     clearTimeout(this.linkTimers.get(groupId));
-    this.linkTimers.set(groupId, setTimeout(fetchLinks, failures > 0 ? backoffMs(failures) : SETTLE_MS));
+    const timer = setTimeout(fetchLinks, failures > 0 ? backoffMs(failures) : SETTLE_MS);
+    this.linkTimers.set(groupId, timer);
   }
 
   stop(): void {

@@ -1,7 +1,6 @@
 import type { RecordChange } from '@/types/edit';
 import type { CoachGroup } from '@/types/group';
 import type { AnyRecord, Plan, RecordKind } from '@/types/records';
-import { linkedDrillIds } from '@/utils/plan/blocks';
 
 /** What a permission check may look up, among the records of the edit's owner. */
 export interface Access {
@@ -33,19 +32,23 @@ export async function mayAttempt(access: Access, change: RecordChange): Promise<
   return change.action === 'create' && isInGroup(access, change.fields.groupId);
 }
 
-/** The group reads whatever its plans link to, so a member may link only what it reads already. */
+/**
+ * The group reads whatever its plans link to, so a member may link only what it reads already.
+ * Locations and drills take queries, and are checked in backend/edits/hidden-links.ts.
+ */
 async function linksStayInGroup(access: Access, before: Plan | undefined, after: Plan): Promise<boolean> {
   const season = after.seasonId === null ? undefined : await access.liveRecord('seasons', after.seasonId);
   const sharedSeason = season?.groupId === after.groupId ? season : undefined;
   if (after.seasonId !== (before?.seasonId ?? null) && !sharedSeason) return false;
 
   const readable = [...(before?.rosterGroupIds ?? []), ...((sharedSeason?.rosterGroupIds ?? []) as string[])];
-  if (!after.rosterGroupIds.every((id) => readable.includes(id))) return false;
+  return after.rosterGroupIds.every((id) => readable.includes(id));
+}
 
-  const linkedBefore = before ? linkedDrillIds(before) : [];
-  const added = linkedDrillIds(after).filter((id) => !linkedBefore.includes(id));
-  const drills = await Promise.all(added.map((id) => access.liveRecord('drills', id)));
-  return drills.every((drill) => drill?.groupId !== null);
+/** A plan moves the event that shares its id, so a member's new plan may share one only with its own practice. */
+async function sparesOtherEvents(access: Access, plan: Plan): Promise<boolean> {
+  const event = await access.liveRecord('events', plan.id);
+  return !event || (event.type === 'practice' && event.seasonId === plan.seasonId);
 }
 
 export async function mayResultIn(
@@ -58,5 +61,7 @@ export async function mayResultIn(
     return !after.groupId || after.groupId === before?.groupId || isInGroup(access, after.groupId);
   }
   if (before && before.groupId !== after.groupId) return false;
-  return kind !== 'plans' || linksStayInGroup(access, before as Plan | undefined, after as Plan);
+  if (kind !== 'plans') return true;
+  if (!before && !(await sparesOtherEvents(access, after as Plan))) return false;
+  return linksStayInGroup(access, before as Plan | undefined, after as Plan);
 }
