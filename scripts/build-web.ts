@@ -5,9 +5,7 @@ import { type Environment, runExpo } from '@/scripts/run';
 /** Share codes and team links, which the light viewer answers in place of the app. */
 export const VIEWER_PATHS = /^\/[st](\/|\?|$)/;
 
-/** The app, its service worker and the viewer, as one folder of static files. */
-export async function buildWeb(site: string, settings: Environment, expoFlags: string[] = []): Promise<void> {
-  await runExpo(['export', '--platform', 'web', '--output-dir', site, ...expoFlags], settings);
+export async function writeServiceWorker(site: string): Promise<void> {
   await generateSW({
     globDirectory: site,
     globPatterns: ['**/*.{html,js,css,ttf,png,svg,wav,webmanifest}'],
@@ -21,5 +19,11 @@ export async function buildWeb(site: string, settings: Environment, expoFlags: s
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });
+}
+
+/** The app, its service worker and the viewer, as one folder of static files. */
+export async function buildWeb(site: string, settings: Environment, expoFlags: string[] = []): Promise<void> {
+  await runExpo(['export', '--platform', 'web', '--output-dir', site, ...expoFlags], settings);
+  await writeServiceWorker(site);
   await bundleViewer(site, settings);
 }
