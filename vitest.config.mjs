@@ -20,6 +20,7 @@ export default defineConfig({
       project('unit', { testTimeout: 60_000 }),
       project('rules', onEmulators),
       project('functions', onEmulators),
+      project('release', { testTimeout: 60_000 }),
     ],
   },
 });

@@ -53,7 +53,7 @@ runCommand(async () => {
   const starting = [
     startEmulators(DEV_STACK, 'dev/functions/index.ts', true),
     startExpo(),
-    serveSite(`${folder}/viewer`, ports.viewer),
+    serveSite(`${folder}/viewer`, DEV_STACK, ports.viewer),
     startMailCatcher(ports.mail, (mail, [recipient]) =>
       console.log(`Mail to ${recipient}: ${/http\S+/.exec(mail.text ?? '')}`),
     ),

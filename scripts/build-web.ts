@@ -1,9 +1,7 @@
 import { generateSW } from 'workbox-build';
 import { bundleViewer } from '@/scripts/bundle-viewer';
 import { type Environment, runExpo } from '@/scripts/run';
-
-/** Share codes and team links, which the light viewer answers in place of the app. */
-export const VIEWER_PATHS = /^\/[st](\/|\?|$)/;
+import { VIEWER_PATHS } from '@/scripts/web-server';
 
 export async function writeServiceWorker(site: string): Promise<void> {
   await generateSW({

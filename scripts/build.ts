@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
-import { copyFile, rm } from 'node:fs/promises';
+import { copyFile, rm, writeFile } from 'node:fs/promises';
 import { buildWeb } from '@/scripts/build-web';
 import { bundleFunctions } from '@/scripts/bundle-functions';
 import { runCommand, runExpo } from '@/scripts/run';
+import { nginxConfig } from '@/scripts/web-server';
 import { appSettingsSchema } from '@/types/app-settings';
 import { parseSettings } from '@/utils/validation';
 
@@ -18,6 +19,7 @@ runCommand(async () => {
   await bundleFunctions('backend/index.ts', 'dist/functions');
   if (existsSync(FUNCTION_SETTINGS)) await copyFile(FUNCTION_SETTINGS, 'dist/functions/.env');
   await buildWeb('dist/web', process.env, ['--clear']);
+  await writeFile('dist/nginx.conf', nginxConfig(process.env));
   // Hermes ships no compiler for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   for (const platform of ['ios', 'android']) {

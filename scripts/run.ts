@@ -11,7 +11,7 @@ export const EXPO_CLI = require.resolve('expo/bin/cli');
 export async function runExpo(args: string[], environment: Environment): Promise<void> {
   const env = { ...process.env, ...EXPO_ENVIRONMENT, ...environment };
   const [exitCode] = await once(
-    spawn(process.execPath, [EXPO_CLI, ...args], { stdio: 'inherit', env }),
+    spawn(process.execPath, [EXPO_CLI, ...args], { stdio: ['ignore', process.stderr, process.stderr], env }),
     'exit',
   );
   if (exitCode !== 0) throw new Error(`expo ${args[0]} failed.`);

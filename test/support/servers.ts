@@ -20,5 +20,5 @@ export async function ensureEmulators() {
 export async function ensureSite() {
   if (await isListening(TEST_STACK.ports.app)) return leaveRunning;
   await buildWeb(`${TEST_STACK.folder}/web`, appSettings(TEST_STACK));
-  return serveSite(`${TEST_STACK.folder}/web`, TEST_STACK.ports.app);
+  return serveSite(`${TEST_STACK.folder}/web`, TEST_STACK, TEST_STACK.ports.app);
 }

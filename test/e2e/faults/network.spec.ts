@@ -64,7 +64,7 @@ test('the installed app picks up a new release with edits still queued', async (
   await writeFile(`${release}/index.html`, page.replace('<body>', '<body data-release="next">'));
   await writeServiceWorker(release);
   const releasePort = TEST_STACK.ports.app + 1;
-  const stopServing = await serveSite(release, releasePort);
+  const stopServing = await serveSite(release, TEST_STACK, releasePort);
 
   await untilInstalled(editor);
   await editor.context().route(/:commit|commitEdits/, (route) => route.abort());
