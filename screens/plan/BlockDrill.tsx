@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { DiagramView } from '@/components/diagram/DiagramView';
+import { StepPager } from '@/components/drill/StepPager';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -61,13 +61,7 @@ export function BlockDrill({ plan, block, onLeave }: Props): ReactNode {
               onPress={() => save(updateBlock(plan.id, block.id, { drillId: null }))}
             />
           </Row>
-          <DiagramView
-            court={drill.court}
-            step={inOrder(drill.steps)[0]}
-            maxWidth={280}
-            maxHeight={280}
-            mayTurn
-          />
+          <StepPager key={drill.id} court={drill.court} steps={inOrder(drill.steps)} />
           <Row wrap>
             <Button fill label="Open drill" icon="pen-tool" onPress={openDesigner} />
             <Button fill label="Change" icon="repeat" onPress={() => setIsPicking(true)} />

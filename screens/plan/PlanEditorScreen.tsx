@@ -11,6 +11,7 @@ import { useIsWide } from '@/components/ui/use-is-wide';
 import { space } from '@/constants/theme';
 import { useRecord } from '@/hooks/use-records';
 import { useWorkspace } from '@/hooks/use-workspace';
+import { AnalysisSheet } from '@/screens/ai/AnalysisSheet';
 import { AddBlock } from '@/screens/plan/AddBlock';
 import { BlockList } from '@/screens/plan/BlockList';
 import { BlockSheet } from '@/screens/plan/BlockSheet';
@@ -20,6 +21,7 @@ import { PlanMenu } from '@/screens/plan/PlanMenu';
 import { PlanSummary } from '@/screens/plan/PlanSummary';
 import { HeadcountNotice } from '@/screens/practice/HeadcountNotice';
 import { ConflictNotes } from '@/screens/season/ConflictNotes';
+import { ShareSheet } from '@/screens/share/ShareSheet';
 import { MissingScreen } from '@/screens/shell/MissingScreen';
 import { SyncMark, SyncTrouble } from '@/screens/sync/SyncMark';
 import { UpdatedBanner } from '@/screens/sync/UpdatedBanner';
@@ -31,19 +33,19 @@ import { planTitle } from '@/utils/plan/new-plan';
 function PlanEditor({ plan }: { plan: Plan }): ReactNode {
   const isWide = useIsWide();
   const blocks = useMemo(() => inOrder(plan.blocks), [plan.blocks]);
-  const [isDetailing, setIsDetailing] = useState(false);
+  const [sheet, setSheet] = useState<'details' | 'analysis' | 'share' | null>(null);
   const [openBlockId, setOpenBlockId] = useState<string | null>(null);
   const openBlock = openBlockId ? plan.blocks[openBlockId] : undefined;
   const { refreshGroupLinks } = useWorkspace();
   useEffect(() => refreshGroupLinks(plan.groupId ?? ''), [refreshGroupLinks, plan.groupId]);
 
-  const closeDetails = (): void => setIsDetailing(false);
-  const actions = <PlanActions plan={plan} onOpenBlock={setOpenBlockId} />;
+  const close = (): void => setSheet(null);
+  const actions = <PlanActions plan={plan} onOpen={setSheet} />;
   const header = (
     <Column gap="snug" style={styles.header}>
       <UpdatedBanner kind="plans" id={plan.id} />
       <SyncTrouble />
-      {!isWide && <PlanSummary plan={plan} onPress={() => setIsDetailing(true)} />}
+      {!isWide && <PlanSummary plan={plan} onPress={() => setSheet('details')} />}
       <ConflictNotes entryId={plan.id} />
       <AttendanceCounts planId={plan.id} />
       <HeadcountNotice planId={plan.id} />
@@ -91,11 +93,15 @@ function PlanEditor({ plan }: { plan: Plan }): ReactNode {
           />
         </Column>
       </View>
-      {isDetailing && (
+      {sheet === 'analysis' && (
+        <AnalysisSheet planId={plan.id} onJumpToBlock={setOpenBlockId} onClose={close} />
+      )}
+      {sheet === 'share' && <ShareSheet planId={plan.id} onClose={close} />}
+      {sheet === 'details' && (
         <Sheet
           title="Details"
-          onClose={closeDetails}
-          footer={<Button label="Done" variant="primary" onPress={closeDetails} />}
+          onClose={close}
+          footer={<Button label="Done" variant="primary" onPress={close} />}
         >
           <PlanDetails plan={plan} />
         </Sheet>
