@@ -8,7 +8,7 @@ import { formatCountdown } from '@/utils/practice/durations';
 const RING = 6;
 
 /** Of the font size, on average over the heavy digits and the colon. */
-const CHARACTER_WIDTH = 0.58;
+const CHARACTER_WIDTH = 0.6;
 
 interface Props {
   secondsLeft: number;
@@ -18,6 +18,8 @@ interface Props {
   /** Turns the whole dial gold, to be seen from across the gym. */
   isCalling: boolean;
   height: number;
+  /** Otherwise it takes the full width. */
+  isRound: boolean;
 }
 
 /** Clockwise from the top. It is a circle in a square box, and stretches in a wide one so the digits can be larger. */
@@ -38,20 +40,21 @@ export function Countdown({
   isPaused,
   isCalling,
   height,
+  isRound,
 }: Props): ReactNode {
   const [width, setWidth] = useState(0);
   const digits = formatCountdown(secondsLeft);
   const { d, length } = ringAround(width, height);
-  const fitting = (width - space.xxl) / (Math.max(digits.length, '00:00'.length) * CHARACTER_WIDTH);
+  const fitting = (width - space.huge) / (Math.max(digits.length, '00:00'.length) * CHARACTER_WIDTH);
   const size = width > 0 ? Math.min(fontSize.countdown, fitting) : fontSize.countdown;
   const tint = isPaused ? 'caution' : 'accent';
   return (
     <View
-      style={[styles.dial, { height }, isCalling && styles.calling]}
+      style={[styles.dial, { height }, isRound && styles.round, isCalling && styles.calling]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-        <Path d={d} fill="none" stroke={colors.border} strokeWidth={RING} />
+        <Path d={d} fill="none" stroke={isCalling ? colors.accent : colors.border} strokeWidth={RING} />
         <Path
           d={d}
           fill="none"
@@ -89,6 +92,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sunken,
     boxShadow: shadow.glow,
   },
+  round: { alignSelf: 'center', aspectRatio: 1 },
   calling: { backgroundColor: colors.accent },
   digits: { fontWeight: '800', fontVariant: ['tabular-nums'], letterSpacing: -3 },
 });

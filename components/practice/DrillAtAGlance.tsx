@@ -6,7 +6,6 @@ import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { DrillFields } from '@/types/drill';
-import { joinFacts } from '@/utils/format';
 import { drawnSteps } from '@/utils/practice/drawn-steps';
 
 interface Props {
@@ -73,7 +72,8 @@ export const DrillAtAGlance = memo(function DrillAtAGlance({ drill, diagramHeigh
           </Row>
           <Column gap="xs" style={styles.centered}>
             <Text centered aria-live="polite">
-              {joinFacts(hasPages && position, step.caption)}
+              {hasPages && <Text variant="caption">{position}&ensp;</Text>}
+              {step.caption}
             </Text>
             <DiagramLegend surface={drill.court.surface} steps={steps} />
           </Column>

@@ -39,9 +39,11 @@ export function useRun(planId: string): RunControl | undefined {
   const plan = useRecord('plans', planId);
   const [stored, store] = useDeviceValue(`run/${planId}`, runSchema);
   const now = useSyncExternalStore(stored ? onTick : never, () => (stored ? thisSecond() : 0));
-  const timed = stored && runAt(stored, now);
-  const run = plan && timed && followPlan(timed, inOrder(plan.blocks));
   const wasAbandoned = stored !== undefined && isAbandoned(stored, now);
+  // Bringing an abandoned pause up to the present would revive it with the next write.
+  const timed = !stored || (wasAbandoned && stored.isPaused) ? stored : runAt(stored, now);
+  const wasWrappedUpElsewhere = wasAbandoned && plan?.status === 'done';
+  const run = plan && timed && !wasWrappedUpElsewhere ? followPlan(timed, inOrder(plan.blocks)) : undefined;
 
   // Time passing needs no write. An edit to the plan, or a clock set back, counts from the instant it is seen.
   const mustStore = stored && run && !wasAbandoned && (!isEqual(run, timed) || run.asOf < stored.asOf);

@@ -6,6 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Banner } from '@/components/ui/Status';
 import { Text } from '@/components/ui/Text';
+import { useIsWide } from '@/components/ui/use-is-wide';
 import { useSeasonRecords } from '@/hooks/season/use-season-records';
 import { useTable } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
@@ -18,6 +19,7 @@ import { rateSkill, ratingOn, skillKey, suggestedSkills, trackedSkills } from '@
 
 function SeasonRatings({ plan, season }: { plan: Plan; season: Season }): ReactNode {
   const save = useSave();
+  const isWide = useIsWide();
   const today = useToday();
   // A plan that is run ahead of its date must not leave a rating in the future.
   const date = plan.date < today ? plan.date : today;
@@ -40,6 +42,11 @@ function SeasonRatings({ plan, season }: { plan: Plan; season: Season }): ReactN
     ]),
   );
   const shown = new Set([...focus.map(({ name }) => name), ...added].map(skillKey));
+  const others = [...skills]
+    .filter(([key]) => !shown.has(key))
+    .map(([key, { name }]) => (
+      <Chip key={key} icon="plus" label={name} onPress={() => setAdded([...added, name])} />
+    ));
   return (
     <>
       <Text variant="small">
@@ -69,13 +76,7 @@ function SeasonRatings({ plan, season }: { plan: Plan; season: Season }): ReactN
             </Card>
           );
         })}
-      <ChipStrip>
-        {[...skills]
-          .filter(([key]) => !shown.has(key))
-          .map(([key, { name }]) => (
-            <Chip key={key} icon="plus" label={name} onPress={() => setAdded([...added, name])} />
-          ))}
-      </ChipStrip>
+      {isWide ? <Row wrap>{others}</Row> : <ChipStrip>{others}</ChipStrip>}
     </>
   );
 }

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Countdown } from '@/components/practice/Countdown';
 import { RunControls } from '@/components/practice/RunControls';
 import { RunTimeline } from '@/components/practice/RunTimeline';
@@ -28,7 +29,7 @@ import { backATurn, extendTurn, pause, resume, skipTurn } from '@/utils/practice
 import { captionOf, endsAt, minutesLate, positionOf } from '@/utils/practice/run-status';
 import { namesIn } from '@/utils/practice/stations';
 
-const DIAL_HEIGHT = { narrow: 148, wide: 380 };
+const DIAL_HEIGHT = { flat: 148, round: 280, wide: 380 };
 
 /** The diagram gets the height that the rest of the screen leaves, but no less than `least`. */
 const DIAGRAM_ROOM = { least: 170, takenWhenNarrow: 600, takenWhenWide: 400 };
@@ -43,7 +44,8 @@ interface Props {
 export function LiveRun({ plan, run, store, actions }: Props): ReactNode {
   useStayAwake();
   const isWide = useIsWide();
-  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const height = useWindowDimensions().height - insets.top - insets.bottom;
   const drills = useTable('drills');
   const [open, setOpen] = useState<'refit' | { blockId: string } | null>(null);
   const close = (): void => setOpen(null);
@@ -59,6 +61,13 @@ export function LiveRun({ plan, run, store, actions }: Props): ReactNode {
     height - DIAGRAM_ROOM[isWide ? 'takenWhenWide' : 'takenWhenNarrow'],
   );
 
+  const phoneDial = block.stations || drills.has(block.drillId ?? '') ? 'flat' : 'round';
+
+  const brief = useRef<ScrollView>(null);
+  useEffect(() => {
+    brief.current?.scrollTo({ y: 0, animated: false });
+  }, [block.id, position.rotation]);
+
   function control(change: (run: Run, now: number) => Run): void {
     haptics.choice();
     store(change(run, run.asOf));
@@ -70,7 +79,8 @@ export function LiveRun({ plan, run, store, actions }: Props): ReactNode {
         {...position}
         caption={captionOf(position, run.isPaused)}
         isPaused={run.isPaused}
-        height={DIAL_HEIGHT[isWide ? 'wide' : 'narrow']}
+        height={DIAL_HEIGHT[isWide ? 'wide' : phoneDial]}
+        isRound={isWide || phoneDial === 'round'}
       />
       <RunTimeline
         blocks={blocks}
@@ -123,6 +133,7 @@ export function LiveRun({ plan, run, store, actions }: Props): ReactNode {
           </ScrollView>
         )}
         <ScrollView
+          ref={brief}
           tabIndex={0}
           style={styles.briefPane}
           contentContainerStyle={[styles.content, isWide && styles.roomy]}

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { LiveTextField } from '@/components/ui/TextField';
 import { useIsWide } from '@/components/ui/use-is-wide';
 import { LIMITS } from '@/constants/limits';
-import { showNotice } from '@/hooks/notices';
+import { showNotice, showUndo } from '@/hooks/notices';
 import { type RunControl, useRun } from '@/hooks/practice/use-run';
 import { useReadTables } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
@@ -36,9 +36,17 @@ function ActualMinutes({ plan, run, store }: RunControl): ReactNode {
     save(updateBlock(plan.id, block.id, { actualMinutes }));
   }
 
+  function ignoreTimer(): void {
+    store(undefined);
+    showUndo('Timed minutes cleared', () => store(run));
+  }
+
   const total = blocks.reduce((sum, block) => sum + actualMinutesOf(block, run), 0);
   return (
-    <Section title="Actual minutes">
+    <Section
+      title="Actual minutes"
+      action={run && <Button label="Ignore the timer" variant="quiet" onPress={ignoreTimer} />}
+    >
       <Text variant="small">
         {total} min, of {totalMinutes(blocks)} planned
       </Text>
@@ -101,8 +109,9 @@ function WrapUp(control: RunControl): ReactNode {
     </Column>
   );
   const minutes = (
-    <Column fill={isWide}>
+    <Column fill={isWide} gap="lg">
       <ActualMinutes {...control} />
+      {isWide && <FinishButton {...control} />}
     </Column>
   );
   return (
@@ -115,7 +124,7 @@ function WrapUp(control: RunControl): ReactNode {
         </Text>
       }
       parent={`/plan/${plan.id}`}
-      footer={<FinishButton {...control} />}
+      footer={!isWide && <FinishButton {...control} />}
     >
       {isWide ? (
         <Row top gap="xl">

@@ -1,5 +1,6 @@
 import type { Block } from '@/types/plan';
 import type { DrillsById } from '@/utils/analysis/block-findings';
+import { capitalize } from '@/utils/format';
 import { groupBy } from '@/utils/lists';
 
 interface Need {
@@ -43,6 +44,14 @@ function addedUp(alike: readonly Need[]): Need {
   return { count, what: most.what, text: `${count} ${most.count === 1 ? '× ' : ''}${most.what}` };
 }
 
+/** Several needs for one thing read "Cones (6, 2 per pair)". */
+function inWords(needs: readonly Need[]): string {
+  if (needs.length === 1) return needs[0]!.text;
+  const parts = ({ what }: Need): string[] => what.split(/ (?=per )/i);
+  const amounts = needs.map((need) => [need.count, ...parts(need).slice(1)].filter(Boolean).join(' '));
+  return `${capitalize(parts(largest(needs))[0]!)} (${amounts.filter(Boolean).join(', ')})`;
+}
+
 function needsOf(block: Block, drills: DrillsById): Need[] {
   const entries = (block.stations ?? [block]).flatMap(
     ({ drillId }) => drills.get(drillId ?? '')?.equipment ?? [],
@@ -60,5 +69,5 @@ export function equipmentFor(blocks: readonly Block[], drills: DrillsById): stri
     ).values(),
     largest,
   );
-  return [...groupBy(needs, thingOf).values()].flat().map(({ text }) => text);
+  return Array.from(groupBy(needs, thingOf).values(), inWords);
 }

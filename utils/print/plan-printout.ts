@@ -23,7 +23,7 @@ interface Sources {
 }
 
 /** Six of the usual height fit a Letter page with a roll call. A short plan has room for larger diagrams. */
-const USUAL_STRIP = { width: 264, height: 86 };
+const USUAL_STRIP = { width: 258, height: 85 };
 const LARGE_STRIP = { width: 300, height: 132 };
 const SHORT_PLAN_BLOCKS = 4;
 

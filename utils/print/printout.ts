@@ -11,15 +11,16 @@ h2 { font-size: 10.5pt; break-after: avoid }
 h2 small { margin-left: 3pt; font-size: 7.5pt; font-weight: normal }
 h3 { font-size: 9pt }
 p { margin-top: 1.5pt; white-space: pre-line }
-ul { margin-top: 1.5pt; padding-left: 10pt }
+ul { margin-top: 1.5pt; padding-left: 1.3em }
 .summary { padding-bottom: 4pt }
 .block { display: flex; gap: 7pt; padding: 4pt 0; border-top: 0.5pt solid; break-inside: avoid }
 .when { flex: none; width: 56pt }
 .when > b { display: block; font-size: 10.5pt; white-space: nowrap }
 .words { flex: 1; min-width: 0 }
+.block > .words > ul { font-size: 9.5pt }
 .steps { display: flex; flex: none; gap: 3pt; align-items: flex-start }
 figure { flex: none; break-inside: avoid }
-figure > svg { display: block; width: 100%; height: auto; border: 0.5pt solid }
+figure > svg { display: block; width: 100%; height: auto; outline: 0.5pt solid; outline-offset: -0.75pt }
 .steps figure { position: relative }
 .steps figcaption { position: absolute; top: 0; left: 0; padding: 0 2pt; border: 0.5pt solid; background: white; font-size: 6pt; font-weight: bold }
 .legend { display: flex; flex-wrap: wrap; gap: 0 8pt; margin-top: 3pt; font-size: 6.5pt }
