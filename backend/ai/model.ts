@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-export interface Prompt<Answer = unknown> {
+interface Prompt<Answer = unknown> {
   readonly task: 'generate' | 'analyze' | 'feedback';
   /** Ours alone: nothing that a coach typed goes here. */
   readonly instructions: string;

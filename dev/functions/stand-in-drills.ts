@@ -4,7 +4,7 @@ import { objectWord } from '@/utils/diagram/vocabulary';
 import { countOf } from '@/utils/format';
 import { surfaceOf } from '@/utils/sport';
 
-// The few drills that the stand-in "writes". They run on a coned grid, so they work in most sports.
+// The few drills that the stand-in "writes". They need only cones, so they work in most team sports.
 
 type Pattern = Omit<NewDrillAnswer, 'area' | 'description' | 'equipment'> & {
   readonly groupSize: number;
@@ -139,7 +139,7 @@ export function standInDrill(kind: 'warmup' | 'drill', { sport, playerCount, tag
   const focus = tags.slice(0, 2);
   return {
     ...pattern,
-    area: 'grid',
+    area: surfaceOf(sport) === 'soccer' ? 'grid' : 'half',
     description: paragraphs.join('\n\n').replaceAll('BALL', ball),
     equipment: [countOf(groups, ball), countOf(groups * 4, 'cone')],
     tags: [...focus, ...pattern.tags],

@@ -3,6 +3,7 @@ import { standInDrill } from '@/dev/functions/stand-in-drills';
 import type { Brief } from '@/types/ai';
 import type { GenerationAnswer } from '@/types/ai-answers';
 import { buildDraft } from '@/utils/builder/build-draft';
+import { surfaceOf } from '@/utils/sport';
 
 /** Where the shortlist can't fill the time, a shorter plan is built and the server stretches it. */
 const SHORTER_TRIES = [120, 90, 60, 30];
@@ -16,9 +17,18 @@ function writtenBlock(kind: 'warmup' | 'drill', request: Brief): GenerationAnswe
   };
 }
 
-export function standInGeneration({ request, library, season }: GenerationData): GenerationAnswer {
+/** Its own drills are about getting past a defender, which suits neither every sport nor every focus. */
+function isBetterReused({ request, library }: GenerationData): boolean {
+  const coversFocus = library.some(({ tags }) => tags.some((tag) => request.tags.includes(tag)));
+  return coversFocus || ['volleyball', 'tennis', 'baseball'].includes(surfaceOf(request.sport));
+}
+
+export function standInGeneration(data: GenerationData): GenerationAnswer {
+  const { request, library, season } = data;
   const title = `${request.ageGroup} ${request.sport} practice`;
-  if (request.scope !== 'plan') return { title, blocks: [writtenBlock(request.scope, request)] };
+  const kinds = request.scope === 'plan' ? (['warmup', 'drill'] as const) : [request.scope];
+  const written = { title, blocks: kinds.map((kind) => writtenBlock(kind, request)) };
+  if (request.scope !== 'plan' && !isBetterReused(data)) return written;
 
   const recentDrillIds = library.filter(({ wasUsedRecently }) => wasUsedRecently).map(({ id }) => id);
   for (const minutes of [request.minutes, ...SHORTER_TRIES.filter((shorter) => shorter < request.minutes)]) {
@@ -32,5 +42,5 @@ export function standInGeneration({ request, library, season }: GenerationData):
     }));
     return { title: built.draft.title, blocks };
   }
-  return { title, blocks: [writtenBlock('warmup', request), writtenBlock('drill', request)] };
+  return written;
 }

@@ -32,41 +32,50 @@ interface Props {
 function DraftBlocks({ brief, draft, readMaterial, onChange }: Props): ReactNode {
   const [opened, setOpened] = useState<DraftBlock | null>(null);
   const [swap, setSwap] = useState<{ block: DraftBlock; choices: DraftBlock[] } | null>(null);
-  const [drop, setDrop] = useState<{ name: string; before: Draft; after: Draft } | null>(null);
+  const [drop, setDrop] = useState<{ name: string; index: number; before: Draft; after: Draft } | null>(null);
+
+  const rows = draft.blocks.map((block, index) => {
+    const { name } = block.drill;
+    const after = withoutBlock(draft, block.id);
+    return (
+      <DraftBlockCard key={block.id} block={block} onPress={() => setOpened(block)}>
+        <IconButton
+          label={`Swap ${name}`}
+          icon="repeat"
+          variant="quiet"
+          onPress={() => setSwap({ block, choices: alternativesTo(block, draft, brief, readMaterial()) })}
+        />
+        {after && (
+          <IconButton
+            label={`Drop ${name}`}
+            icon="trash-2"
+            variant="quiet"
+            onPress={() => {
+              setDrop({ name, index, before: draft, after });
+              onChange(after);
+            }}
+          />
+        )}
+      </DraftBlockCard>
+    );
+  });
+  // Until the next change, the way back stands where the block stood.
+  if (drop?.after === draft) {
+    const undo = <Button label="Undo" variant="quiet" onPress={() => onChange(drop.before)} />;
+    const notice = (
+      <Banner
+        key="dropped"
+        message={`${drop.name} dropped`}
+        detail="The others share its minutes."
+        action={undo}
+      />
+    );
+    rows.splice(drop.index, 0, notice);
+  }
+
   return (
     <Column gap="sm">
-      {draft.blocks.map((block) => {
-        const { name } = block.drill;
-        const after = withoutBlock(draft, block.id);
-        return (
-          <DraftBlockCard key={block.id} block={block} onPress={() => setOpened(block)}>
-            <IconButton
-              label={`Swap ${name}`}
-              icon="repeat"
-              variant="quiet"
-              onPress={() => setSwap({ block, choices: alternativesTo(block, draft, brief, readMaterial()) })}
-            />
-            {after && (
-              <IconButton
-                label={`Drop ${name}`}
-                icon="trash-2"
-                variant="quiet"
-                onPress={() => {
-                  setDrop({ name, before: draft, after });
-                  onChange(after);
-                }}
-              />
-            )}
-          </DraftBlockCard>
-        );
-      })}
-      {drop?.after === draft && (
-        <Banner
-          message={`${drop.name} dropped`}
-          detail="The other blocks share its minutes."
-          action={<Button label="Undo" variant="quiet" onPress={() => onChange(drop.before)} />}
-        />
-      )}
+      {rows}
       {opened && (
         <Sheet title={opened.drill.name} onClose={() => setOpened(null)}>
           <DrillPreview drill={opened.drill} />

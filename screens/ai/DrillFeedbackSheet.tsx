@@ -82,7 +82,7 @@ export function DrillFeedbackSheet({
         headline={drillName(drill)}
         body={
           hasFeedback
-            ? `${countOf(feedback.length, 'way')} to get more from it, saved with the drill.`
+            ? `${countOf(feedback.length, 'way')} to get more from this drill.`
             : 'No suggestions yet.'
         }
       />

@@ -163,7 +163,7 @@ export function GeneratorSheet({ seed, intoPlanId, onClose, ...initial }: Props)
       {destination.seasons.length > 0 && (
         <Select
           label="Season"
-          hint="Its objectives, ratings and next competition shape the result."
+          hint="Its objectives and ratings shape the result."
           options={linkOptions('No season', destination.seasons)}
           value={destination.occasion.seasonId}
           onChange={destination.chooseSeason}

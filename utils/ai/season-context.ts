@@ -13,7 +13,7 @@ const OBJECTIVES = 8;
 const RECENT_PRACTICES = 3;
 
 /** The records of one season. */
-export interface SeasonParts {
+interface SeasonParts {
   readonly phases: readonly Phase[];
   readonly focusAreas: readonly FocusArea[];
   readonly objectives: readonly Objective[];

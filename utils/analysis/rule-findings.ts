@@ -12,7 +12,7 @@ const TIRING_HARD_MINUTES = 30;
 
 export type Cure = 'addWarmup' | 'addCooldown' | 'breakUpRun' | 'fitToTarget';
 
-export type RuleFinding = Finding & { readonly cure?: Cure };
+type RuleFinding = Finding & { readonly cure?: Cure };
 
 /** A plan with what the rules need to know around it. */
 export interface PlanInContext<Reviewed extends PlanFields = PlanFields> {

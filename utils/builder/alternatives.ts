@@ -13,11 +13,14 @@ export function alternativesTo(
   brief: Brief,
   material: Material,
 ): DraftBlock[] {
+  const wanted = topicsFor(brief.tags, material.season);
   const alike = block.drill.tags.map((name) => ({ name, weight: 2, phrase: name }));
-  const ranked = rankDrills(brief, material, [...topicsFor(brief.tags, material.season), ...alike]);
   const used = draft.blocks.map(({ drill }) => drill.starterId ?? drill.id);
-  return ofKind(ranked, block.drill.kind)
+  return ofKind(rankDrills(brief, material, [...wanted, ...alike]), block.drill.kind)
     .filter(({ drill }) => !used.includes(drill.starterId ?? drill.id))
     .slice(0, MOST_ALTERNATIVES)
-    .map((candidate) => ({ ...block, drill: candidate.drill, isNew: false, reason: reasonFor(candidate) }));
+    .map((candidate) => {
+      const topics = candidate.topics.filter((topic) => wanted.includes(topic));
+      return { ...block, drill: candidate.drill, isNew: false, reason: reasonFor({ ...candidate, topics }) };
+    });
 }

@@ -14,16 +14,16 @@ export interface Candidate<Source extends DrillOutline = DrillOutline> {
 
 /** On the scale of a topic's weight. Chance is enough to vary a plan, but not to outweigh its focus. */
 const POINTS = {
-  ownSport: 6,
+  ownSport: 7,
   mainSkill: 1.5,
   perYearOutgrown: -0.25,
   ownSportAtEitherEnd: 1,
   offIce: -12,
-  recent: -2,
-  turnedDown: -3,
-  hardBeforeCompetition: -9,
+  recent: -3,
+  turnedDown: -4,
+  hardBeforeCompetition: -12,
   perMinuteTooLong: -0.7,
-  chance: 3,
+  chance: 4.5,
 };
 
 export const weightOf = (topics: readonly Topic[]): number =>
@@ -57,7 +57,9 @@ export function rankDrills<Source extends DrillOutline>(
     .map((drill) => {
       const topics = topicsOf(drill);
       let score =
-        weightOf(topics) / (isMainPart(drill) ? 2 : 4) + sportPoints(drill, team) + random() * POINTS.chance;
+        weightOf(topics) / (isMainPart(drill) ? 1.5 : 4) +
+        sportPoints(drill, team) +
+        random() * POINTS.chance;
       if (turnedDown?.includes(drill.id)) score += POINTS.turnedDown;
       // A drill's first tag is what it is mostly for.
       if (topicsOf({ name: '', tags: drill.tags.slice(0, 1) }).length > 0) score += POINTS.mainSkill;

@@ -14,7 +14,7 @@ const MOST_BLOCKS = AI_LIMITS.blocksPerDraft - 3;
 const SHORTEST_FOR_TWO_BLOCKS = 14;
 /** A gap this small is spread over the chosen blocks instead of getting a filler. */
 const SLACK = 0.15;
-const POINTS = { wantedKind: 5, perHardBlock: -1.5, perLookalike: -0.6 };
+const POINTS = { wantedKind: 6, perHardBlock: -1.5, perLookalike: -0.6 };
 
 interface Slot {
   readonly minutes: number;
