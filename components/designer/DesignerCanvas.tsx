@@ -55,11 +55,13 @@ export function DesignerCanvas({ design, viewport, dispatch }: Props): ReactNode
   return (
     <View
       ref={frameRef}
+      role="group"
+      aria-label="Court"
       collapsable={false}
       style={[styles.frame, { width: frame.width, height: frame.height }]}
     >
       <GestureDetector gesture={gesture}>
-        <View role="group" aria-label="Court" collapsable={false} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View aria-hidden style={[styles.layer, pinching]}>
             <View style={[styles.layer, alreadyDrawn]}>
               <Svg width={frame.width} height={frame.height}>
@@ -95,9 +97,10 @@ export function DesignerCanvas({ design, viewport, dispatch }: Props): ReactNode
               {motion && <StepPlayer key={step.id} stage={stage} motion={motion} dispatch={dispatch} />}
             </View>
           </Animated.View>
-          <ItemTargets stage={stage} scene={step} dispatch={dispatch} />
         </View>
       </GestureDetector>
+      {/* Outside the detector, which would take their Enter key for a tap on the court. */}
+      <ItemTargets stage={stage} scene={step} dispatch={dispatch} />
       {camera.scale > 1 && (
         <View style={styles.zoomOut}>
           <IconButton label="Show whole court" icon="zoom-out" onPress={viewport.showWholeCourt} />

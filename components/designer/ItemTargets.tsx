@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { Stage } from '@/components/designer/MovingObject';
-import { radius, TOUCH_TARGET } from '@/constants/theme';
+import { colors, radius, TOUCH_TARGET } from '@/constants/theme';
 import type { Point } from '@/types/drill';
 import { inFrame } from '@/utils/designer/camera';
 import type { Dispatch } from '@/utils/designer/editor';
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
     borderRadius: radius.pill,
+    outlineColor: colors.onAccent,
     pointerEvents: 'none',
   },
 });

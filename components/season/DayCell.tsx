@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TypeMark } from '@/components/season/TypeMark';
-import { Icon } from '@/components/ui/Icon';
+import { ConflictMark, TypeMark } from '@/components/season/TypeMark';
 import { Tappable } from '@/components/ui/Tappable';
 import { type ColorName, Text } from '@/components/ui/Text';
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme';
@@ -52,11 +51,8 @@ export const DayCell = memo(function DayCell(props: Props): ReactNode {
         {dayOfMonth(date)}
       </Text>
       <View style={styles.marks}>
-        {marks?.hasConflict ? (
-          <Icon name="alert-circle" size={space.snug} color="bad" />
-        ) : (
-          EVENT_TYPES.map((type) => marks?.types.includes(type) && <TypeMark key={type} type={type} />)
-        )}
+        {EVENT_TYPES.map((type) => marks?.types.includes(type) && <TypeMark key={type} type={type} />)}
+        {marks?.hasConflict && <ConflictMark />}
       </View>
     </Tappable>
   );
@@ -77,5 +73,5 @@ const styles = StyleSheet.create({
   chosen: { backgroundColor: colors.raised, borderColor: colors.text },
   today: { borderColor: colors.accent },
   conflict: { backgroundColor: colors.badWash },
-  marks: { flexDirection: 'row', alignItems: 'center', gap: space.xs, height: space.md },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: space.xs - 1, height: space.md },
 });

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DayCell } from '@/components/season/DayCell';
 import { Legend } from '@/components/season/Legend';
-import { TypeMark } from '@/components/season/TypeMark';
+import { ConflictMark, TypeMark } from '@/components/season/TypeMark';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
@@ -20,7 +19,7 @@ const LEGEND = (
       Practice: <TypeMark type="practice" />,
       Competition: <TypeMark type="competition" />,
       Other: <TypeMark type="other" />,
-      Conflict: <Icon name="alert-circle" size={space.snug} color="bad" />,
+      Conflict: <ConflictMark />,
     }}
   />
 );

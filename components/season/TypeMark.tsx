@@ -1,14 +1,19 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { eventTypeColors, radius } from '@/constants/theme';
+import { Icon } from '@/components/ui/Icon';
+import { eventTypeColors, fontSize, radius } from '@/constants/theme';
 import type { EventType } from '@/utils/season/event-form';
 
 const SIZE = 7;
 
 /** A dot, a diamond or a ring, so that the types differ by more than color. */
-export function TypeMark({ type }: { type: EventType }): ReactNode {
+export const TypeMark = memo(function TypeMark({ type }: { type: EventType }): ReactNode {
   return <View style={[styles.mark, styles[type]]} />;
-}
+});
+
+export const ConflictMark = memo(function ConflictMark(): ReactNode {
+  return <Icon name="alert-circle" size={fontSize.caption} color="bad" />;
+});
 
 const styles = StyleSheet.create({
   mark: { width: SIZE, height: SIZE },

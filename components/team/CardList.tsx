@@ -53,7 +53,7 @@ export function CardList<Item>({
 
 const styles = StyleSheet.create({
   sheet: { padding: space.gutter, paddingTop: space.xs },
-  header: { paddingBottom: space.sm },
+  header: { paddingBottom: space.snug },
   footer: { paddingTop: space.md },
   row: { backgroundColor: colors.card },
   divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.raised },

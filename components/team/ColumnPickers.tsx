@@ -21,6 +21,21 @@ const REPLACES: Partial<Record<RosterField, Partial<RosterMapping>>> = {
   lastName: { name: null },
 };
 
+const SUMMARY: Record<string, RosterField[]> = {
+  Name: ['name', 'firstName', 'lastName'],
+  Jersey: ['jersey'],
+  Position: ['position'],
+};
+
+/** A line for each thing that has a column: Name from “First” and “Last”. */
+function describeColumns({ columns, mapping }: Pick<RosterPreview, 'columns' | 'mapping'>): string {
+  const lines = Object.entries(SUMMARY).flatMap(([label, fields]) => {
+    const used = fields.flatMap((field) => columns.filter(({ index }) => index === mapping[field]));
+    return used.length > 0 ? `${label} from ${used.map(({ header }) => `“${header}”`).join(' and ')}` : [];
+  });
+  return lines.join('\n');
+}
+
 interface Props {
   preview: RosterPreview;
   onChange: (mapping: RosterMapping) => void;
@@ -30,15 +45,11 @@ interface Props {
 export function ColumnPickers({ preview: { columns, mapping, problem }, onChange }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(problem !== null);
   if (!isOpen) {
-    const chosen = (Object.keys(LABELS) as RosterField[]).map((field) => {
-      const column = columns.find(({ index }) => index === mapping[field]);
-      return column && `${LABELS[field]} from “${column.header}”`;
-    });
     return (
       <ListRow
         standalone
         title="Columns"
-        subtitle={joinFacts(...chosen)}
+        subtitle={describeColumns({ columns, mapping })}
         trailing={<Button label="Change" variant="quiet" onPress={() => setIsOpen(true)} />}
       />
     );

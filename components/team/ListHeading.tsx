@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { TOUCH_TARGET } from '@/constants/theme';
+import { space, TOUCH_TARGET } from '@/constants/theme';
 
 /** The heading of a long list. It is as tall with its quiet button as without, so the rows never jump. */
 export function ListHeading({ title, children }: { title: string; children?: ReactNode }): ReactNode {
@@ -16,4 +16,7 @@ export function ListHeading({ title, children }: { title: string; children?: Rea
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET }, title: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET, marginBottom: -space.sm },
+  title: { flex: 1 },
+});

@@ -13,10 +13,13 @@ export function useNewDrillExit(drillId: string, isNew: boolean): void {
   const save = useSave();
   useEffect(() => {
     if (!isNew) return;
-    return navigation.addListener('beforeRemove', () => {
+    // A browser's Back button sends no `beforeRemove`, so this waits for the screen to go.
+    return () => {
+      // React may also restart the effects of a screen that stays.
+      if (navigation.isFocused()) return;
       const { drills, plans } = readTables();
       const drill = drills.get(drillId);
       if (drill) newDrillExitEdits(drill, plans, uid).forEach((edit) => save(edit));
-    });
+    };
   }, [drillId, isNew, navigation, readTables, save, uid]);
 }

@@ -62,9 +62,15 @@ export function DrillBrowser({ firstFilters, onOpen, renderAction }: Props): Rea
     [mine, uid],
   );
 
-  const [shelf, setShelf] = useState<Shelf>(() =>
-    filterDrills(mine, firstFilters.mine).length > 0 ? 'mine' : 'starters',
-  );
+  // Until the coach starts browsing, the shelf follows whether they have drills of their own to show.
+  const [keptShelf, setShelf] = useState<Shelf | null>(null);
+  const shelf = keptShelf ?? (filterDrills(mine, firstFilters.mine).length > 0 ? 'mine' : 'starters');
+  const onThisShelf =
+    <Value,>(handle: (value: Value) => void) =>
+    (value: Value): void => {
+      setShelf(shelf);
+      handle(value);
+    };
   const [filters, setFilters] = useState(firstFilters);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
@@ -132,7 +138,7 @@ export function DrillBrowser({ firstFilters, onOpen, renderAction }: Props): Rea
               label="Search drills"
               placeholder="Name, tag or equipment"
               value={typed}
-              onChange={setTyped}
+              onChange={onThisShelf(setTyped)}
             />
           </Column>
         </Row>
@@ -140,7 +146,7 @@ export function DrillBrowser({ firstFilters, onOpen, renderAction }: Props): Rea
           drills={shelved}
           filter={filter}
           headcount={firstFilters[shelf].playerCount}
-          onChange={setFilter}
+          onChange={onThisShelf(setFilter)}
         />
       </Column>
       {shown.length === 0 ? (
@@ -158,7 +164,7 @@ export function DrillBrowser({ firstFilters, onOpen, renderAction }: Props): Rea
               width={width}
               mark={markOf(drill)}
               action={renderAction(drill)}
-              onPress={() => onOpen(drill)}
+              onPress={() => onThisShelf(onOpen)(drill)}
             />
           )}
         />

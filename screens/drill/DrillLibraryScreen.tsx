@@ -18,11 +18,14 @@ export function DrillLibraryScreen(): ReactNode {
   const isWide = useIsWide();
   const [starter, setStarter] = useState<StarterDrill | null>(null);
   const [menuDrillId, setMenuDrillId] = useState<string | null>(null);
+  const [newestId, setNewestId] = useState<string | null>(null);
   const menuDrill = useRecord('drills', menuDrillId);
 
   function drawNew(): void {
     const drill = create(sport);
-    if (drill) openNewDrill(drill);
+    if (!drill) return;
+    setNewestId(drill.id);
+    openNewDrill(drill);
   }
 
   const add = <Button label="New drill" icon="plus" variant="primary" onPress={drawNew} />;
@@ -37,6 +40,8 @@ export function DrillLibraryScreen(): ReactNode {
       footer={!isWide && add}
     >
       <DrillBrowser
+        // Browsing starts afresh, so that the coach comes back to the drill they have just drawn.
+        key={newestId}
         firstFilters={{ mine: NO_FILTER, starters: { ...NO_FILTER, sport } }}
         onOpen={(drill) => ('ownerId' in drill ? openDrill(drill) : setStarter(drill))}
         renderAction={(drill) =>

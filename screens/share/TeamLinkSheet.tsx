@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { QrCard } from '@/components/share/QrCard';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { copyText } from '@/hooks/share-text';
 import { feedAddress, viewerAddress } from '@/hooks/share/addresses';
 import { useTeamLink } from '@/hooks/share/use-sharing';
-import { useRecord } from '@/hooks/use-records';
+import { useRecord, useRecords } from '@/hooks/use-records';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { Disclosure } from '@/screens/share/Disclosure';
 import { SharingSheet } from '@/screens/share/SharingSheet';
@@ -42,6 +42,12 @@ export function TeamLinkSheet({ seasonId, onClose }: { seasonId: string; onClose
   const season = useRecord('seasons', seasonId);
   const sharing = useTeamLink(seasonId);
   const [openedAt] = useState(Date.now);
+  const plans = useRecords('plans');
+  // A plan may link other groups than its season does, and their names are published too.
+  const rosterGroupIds = useMemo(() => {
+    const linkers = [season, ...plans.filter((plan) => plan.seasonId === seasonId)];
+    return [...new Set(linkers.flatMap((record) => record?.rosterGroupIds ?? []))];
+  }, [season, plans, seasonId]);
   if (!season) return null;
 
   const hasEnded = hasSeasonEnded(season, openedAt);
@@ -65,7 +71,7 @@ export function TeamLinkSheet({ seasonId, onClose }: { seasonId: string; onClose
       }
       onClose={onClose}
     >
-      <Disclosure subject="season" rosterGroupIds={season.rosterGroupIds} shown={SHOWN} hidden={HIDDEN} />
+      <Disclosure subject="season" rosterGroupIds={rosterGroupIds} shown={SHOWN} hidden={HIDDEN} />
     </SharingSheet>
   );
 }

@@ -10,6 +10,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Column, Row } from '@/components/ui/Stack';
 import { Badge, Banner } from '@/components/ui/Status';
 import { Text } from '@/components/ui/Text';
+import { MESSAGES } from '@/constants/messages';
 import { showUndo } from '@/hooks/notices';
 import { useAthleteSearch } from '@/hooks/team/use-athlete-search';
 import { useAttendance } from '@/hooks/team/use-attendance';
@@ -19,8 +20,8 @@ import type { AttendanceState } from '@/types/attendance';
 import { countOf } from '@/utils/format';
 import type { ScheduleEntry } from '@/utils/season/entries';
 
-function LiveBadge({ isFresh }: { isFresh: boolean }): ReactNode {
-  if (!useIsOnline()) return <Badge icon="cloud-off" label="Offline" />;
+function LiveBadge({ isOnline, isFresh }: { isOnline: boolean; isFresh: boolean }): ReactNode {
+  if (!isOnline) return <Badge icon="cloud-off" label="Offline" />;
   return isFresh ? (
     <Badge tone="good" icon="radio" label="Live" />
   ) : (
@@ -36,6 +37,7 @@ interface Props {
 
 export function AttendanceBoard({ entry, unsavedIds }: Props): ReactNode {
   const queue = useMarkQueue();
+  const isOnline = useIsOnline();
   const padding = useContentPadding('stack');
   const { groups, athletes, counts, isLoaded, isFresh } = useAttendance(entry.id);
   const { matches, searchField } = useAthleteSearch(athletes);
@@ -54,6 +56,13 @@ export function AttendanceBoard({ entry, unsavedIds }: Props): ReactNode {
   const header = (
     <Column gap="snug">
       {entry.cancelled && <Banner tone="caution" message="This practice is canceled" />}
+      {!isOnline && !isLoaded && (
+        <Banner
+          icon="cloud-off"
+          message={MESSAGES.offline}
+          detail="Families' answers haven't reached this device. You can still take the roll."
+        />
+      )}
       <Card hero>
         <Row>
           <Column fill>
@@ -61,7 +70,7 @@ export function AttendanceBoard({ entry, unsavedIds }: Props): ReactNode {
               {groups.map(({ name }) => name).join(', ')}
             </Text>
           </Column>
-          <LiveBadge isFresh={isFresh} />
+          <LiveBadge isOnline={isOnline} isFresh={isFresh} />
         </Row>
         <HeadcountFigures counts={counts} />
       </Card>

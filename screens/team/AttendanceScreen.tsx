@@ -65,7 +65,7 @@ function PracticeAttendance({ entry }: { entry: ScheduleEntry }): ReactNode {
     <Banner
       tone="caution"
       message={`${countOf(unsaved.length, 'answer')} not saved yet`}
-      detail={`${problem}\nKept on this device and sent as soon as possible.`}
+      detail={`${problem}\nKept here and sent later.`}
       action={<Button label="Retry" variant="quiet" onPress={() => queue.sendAll()} />}
     />
   );

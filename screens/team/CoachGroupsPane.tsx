@@ -4,6 +4,7 @@ import { TabPane } from '@/components/team/TabPane';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup, ListRow } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
 import { useWorkspace, useWorkspaceState } from '@/hooks/use-workspace';
 import { JoinCoachGroupSheet, NewCoachGroupSheet } from '@/screens/team/CoachGroupSheets';
 import { countOf, joinFacts } from '@/utils/format';
@@ -17,7 +18,12 @@ export function CoachGroupsPane(): ReactNode {
 
   const actions = (
     <>
-      <Button label="New coach group" icon="plus" variant="primary" onPress={() => setOpen('new')} />
+      <Button
+        label="New coach group"
+        icon="plus"
+        variant={groups.length === 0 ? 'primary' : 'secondary'}
+        onPress={() => setOpen('new')}
+      />
       <Button label="Join with a code" icon="log-in" onPress={() => setOpen('join')} />
     </>
   );
@@ -34,20 +40,22 @@ export function CoachGroupsPane(): ReactNode {
           </EmptyState>
         ) : (
           <>
-            <ListGroup>
-              {groups.map(({ id, name, ownerId, memberIds, memberNames }) => (
-                <ListRow
-                  key={id}
-                  icon="users"
-                  title={name}
-                  subtitle={joinFacts(
-                    countOf(memberIds.length, 'coach', 'coaches'),
-                    `Owned by ${ownerId === uid ? 'you' : memberNames[ownerId]}`,
-                  )}
-                  onPress={() => router.push(`/group/${id}`)}
-                />
-              ))}
-            </ListGroup>
+            <Section title={countOf(groups.length, 'coach group')}>
+              <ListGroup>
+                {groups.map(({ id, name, ownerId, memberIds, memberNames }) => (
+                  <ListRow
+                    key={id}
+                    icon="users"
+                    title={name}
+                    subtitle={joinFacts(
+                      countOf(memberIds.length, 'coach', 'coaches'),
+                      `Owned by ${ownerId === uid ? 'you' : memberNames[ownerId]}`,
+                    )}
+                    onPress={() => router.push(`/group/${id}`)}
+                  />
+                ))}
+              </ListGroup>
+            </Section>
             {actions}
           </>
         )}

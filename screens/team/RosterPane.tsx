@@ -52,7 +52,7 @@ export function RosterPane({ group, onChooseGroup, onAdd, onImport }: Props): Re
         <EmptyState
           icon="users"
           title="No athletes yet"
-          message="Paste your team list or pick a spreadsheet. No retyping."
+          message="Paste your team list or pick a spreadsheet."
         >
           <Button label="Import a roster" icon="upload" variant="primary" onPress={onImport} />
           <Button label="Add athletes" icon="plus" onPress={onAdd} />

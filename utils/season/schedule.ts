@@ -27,7 +27,8 @@ export function entryById(
 
 /** Something that ends on the stroke of midnight is not on the next day. */
 export function touches({ start, end }: Span, { startDate, endDate }: DateRange): boolean {
-  return datePart(start) <= endDate && (start >= startDate || end > `${startDate}T00:00`);
+  if (end < startDate || datePart(start) > endDate) return false;
+  return start >= startDate || end > `${startDate}T00:00`;
 }
 
 /** Of every season, by start and then by end. */

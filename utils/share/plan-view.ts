@@ -22,7 +22,8 @@ const placeName = ({ location: { name, area } }: Sighting): string =>
   [name, area.trim()].filter(Boolean).join(', ');
 
 function changeBetween(before: Sighting, now: Sighting): SlotView['change'] {
-  const [time, place] = [formatWhen, placeName].map((words) => words(before) !== words(now) && words(before));
+  const when = datePart(before.start) === datePart(now.start) ? formatHours : formatWhen;
+  const [time, place] = [when, placeName].map((words) => words(before) !== words(now) && words(before));
   const changed = [time && 'time', place && 'place'].filter(Boolean).join(' and ');
   return changed
     ? { message: `${capitalize(changed)} changed`, detail: `Was ${joinFacts(time, place)}` }

@@ -5,7 +5,7 @@ export const VIEWER_WORDS = {
   canceled: 'This practice is canceled',
   noBlocks: "The coach hasn't added any blocks yet.",
   stale: 'This may be out of date.',
-  codePrompt: 'Type the code from your coach to see the practice and answer IN or OUT. You need no account.',
+  codePrompt: 'Type the code from your coach to see the practice and answer IN or OUT. No account needed.',
 } as const;
 
 interface TroubleView {

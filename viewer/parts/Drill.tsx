@@ -1,13 +1,9 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
-import { fitCanvas } from '@/utils/diagram/canvas';
 import { diagramSvg, legendHtml } from '@/utils/diagram/svg-text';
 import type { DrillView } from '@/utils/share/plan-view';
 import { Icon } from '@/viewer/parts/Icon';
-
-/** About the room that a card gives a diagram on a phone. */
-const DIAGRAM_BOX = [320, 240] as const;
 
 function StepPager({ drill: { court, steps } }: { drill: DrillView }): VNode | null {
   const [wanted, setWanted] = useState(0);
@@ -16,7 +12,6 @@ function StepPager({ drill: { court, steps } }: { drill: DrillView }): VNode | n
   if (!step) return null;
 
   const label = `Step ${index + 1} of ${steps.length}`;
-  const { isSideways } = fitCanvas(court, ...DIAGRAM_BOX, true);
   const turnButton = (name: string, icon: 'chevron-left' | 'chevron-right', to: number): VNode | false =>
     steps.length > 1 && (
       <button className="button disc" aria-label={name} disabled={!steps[to]} onClick={() => setWanted(to)}>
@@ -26,10 +21,7 @@ function StepPager({ drill: { court, steps } }: { drill: DrillView }): VNode | n
   // Both painters escape every piece of the coach's text.
   return (
     <>
-      <div
-        className="diagram"
-        dangerouslySetInnerHTML={{ __html: diagramSvg(court, step, { label, isSideways }) }}
-      />
+      <div className="diagram" dangerouslySetInnerHTML={{ __html: diagramSvg(court, step, { label }) }} />
       <div className="legend small" dangerouslySetInnerHTML={{ __html: legendHtml(court.surface, steps) }} />
       {(steps.length > 1 || step.caption) && (
         <div className="pager">

@@ -141,6 +141,7 @@ main > .spinner {
   max-width: 340px;
   margin: 12vh auto auto;
   text-align: center;
+  text-wrap: balance;
 }
 .notice > :first-child {
   align-self: center;

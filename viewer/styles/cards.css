@@ -90,7 +90,7 @@
   width: auto;
   max-width: 100%;
   height: auto;
-  max-height: 340px;
+  max-height: 420px;
   margin: auto;
   border-radius: var(--radius-cell);
 }

@@ -109,6 +109,12 @@ input[aria-invalid='true'] {
   grid-template-columns: repeat(auto-fit, minmax(9em, 1fr));
   gap: var(--space-sm);
 }
+.pair select {
+  padding-inline: var(--space-snug) var(--space-lg);
+}
+.pair .icon {
+  right: var(--space-sm);
+}
 
 .answers {
   display: grid;
