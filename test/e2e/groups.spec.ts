@@ -12,6 +12,7 @@ import {
 } from '@/test/e2e/support/test';
 import { newCoach, newGroup } from '@/test/support/coaches';
 import { blocksOf, make } from '@/test/support/records';
+import { updateRecord } from '@/utils/edits/changes';
 import { updateBlock } from '@/utils/plan/plan-changes';
 
 const MINUTES = 'Minutes for Layups';
@@ -161,4 +162,29 @@ test("a coach leaves another's group, and deletes their own but keeps its plan",
   await button(page, 'Create group').click();
   await expect(text(page, "You're offline")).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Juniors staff');
+});
+
+test("an assistant follows a shared season's unplanned practice, and a shared drill", async ({
+  page,
+  coach,
+}) => {
+  const alex = await newAssistant();
+  const groupId = await newGroup(coach, alex);
+  await coach.seed(
+    varsity(),
+    make('seasons', 'season', { groupId, rosterGroupIds: ['varsity'] }),
+    make('events', 'practice', { type: 'practice', planId: 'practice' }),
+    make('drills', 'drill', { groupId }),
+  );
+  await signIn(page, alex, '/attendance/practice');
+  await checkbox(page, 'Zoe Okafor IN').click();
+  await answer(coach, 'practice', 'maya', 'out');
+  await expect(headcount(page, '1 in, 1 out, 1 unknown')).toBeVisible();
+  await expect.poll(() => coach.read('attendance', 'practice.zoe')).toMatchObject({ state: 'in' });
+
+  await page.goto('/drill/drill');
+  await expect(text(page, 'Give and go')).toBeVisible();
+  await coach.edit(updateRecord('drills', 'drill', { name: 'Backdoor cut' }));
+  await expect(text(page, 'Updated by another coach')).toBeVisible();
+  await expect(text(page, 'Backdoor cut')).toBeVisible();
 });
