@@ -5,10 +5,15 @@ import { newCoach } from '@/test/support/coaches';
 // What the browser and Firestore log by themselves when a request fails, which many tests bring about.
 const FAILED_REQUEST = /Failed to load resource|net::ERR_|Could not reach Cloud Firestore/;
 
+// After a connection error, Firestore's transport loads a diagnostic image from Google. The CSP blocks it.
+const BLOCKED_CONNECTIVITY_PROBE = /cleardot\.gif.*Content Security Policy/;
+
+const isNetworkError = (text) => FAILED_REQUEST.test(text) || BLOCKED_CONNECTIVITY_PROBE.test(text);
+
 function collectErrors(context, errors) {
   context.on('weberror', (event) => errors.push(event.error().stack ?? String(event.error())));
   context.on('console', (message) => {
-    if (message.type() === 'error' && !FAILED_REQUEST.test(message.text())) errors.push(message.text());
+    if (message.type() === 'error' && !isNetworkError(message.text())) errors.push(message.text());
   });
 }
 
