@@ -15,7 +15,7 @@ export async function exportSeason(season: Season, tables: ScheduleTables): Prom
     });
   if (entries.length === 0) return showError('This season has no events to export yet.');
   try {
-    const { writeCalendar } = await import('@/utils/export/ics');
+    const { writeCalendar } = await import('@/utils/file-formats');
     await saveFile(
       season.name,
       'ics',

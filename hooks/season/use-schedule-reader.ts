@@ -19,7 +19,7 @@ export function useScheduleReader(season: Season): UseMutationResult<Reading | n
     async mutationFn({ source: given, ...choices }) {
       const source = given ?? (await pickFile());
       if (!source) return null;
-      const { readSchedule } = await import('@/utils/import/schedule/read-schedule');
+      const { readSchedule } = await import('@/utils/file-formats');
       const options = { zone: season.timeZone, from: season.startDate, until: season.endDate, ...choices };
       return { request: { source, ...choices }, result: await readSchedule(source, options) };
     },

@@ -1,13 +1,13 @@
 import { saveFile } from '@/hooks/files';
 import { showError } from '@/hooks/notices';
 import type { Athlete, RosterGroup } from '@/types/records';
-import type * as CsvWriters from '@/utils/export/csv';
+import type * as FileFormats from '@/utils/file-formats';
 import { sortedByName } from '@/utils/lists';
 import type { RollCall } from '@/utils/team/season-attendance';
 
-async function exportCsv(title: string, write: (writers: typeof CsvWriters) => string): Promise<void> {
+async function exportCsv(title: string, write: (writers: typeof FileFormats) => string): Promise<void> {
   try {
-    await saveFile(title, 'csv', 'text/csv', write(await import('@/utils/export/csv')));
+    await saveFile(title, 'csv', 'text/csv', write(await import('@/utils/file-formats')));
   } catch (error) {
     showError(`Couldn't save the file. ${(error as Error).message}`);
   }

@@ -28,7 +28,7 @@ export function useRosterReader(): RosterReader {
     async mutationFn(request: { source?: ImportSource; choices?: ReadingChoices }) {
       const source = request.source ?? (await pickFile());
       if (!source) return;
-      const { readRoster } = await import('@/utils/import/roster/read-roster');
+      const { readRoster } = await import('@/utils/file-formats');
       setLatest({ source, preview: await readRoster(source, { existing, ...request.choices }) });
     },
   });

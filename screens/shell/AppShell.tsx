@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Notices } from '@/components/ui/Notices';
 import { PaperTheme } from '@/components/ui/PaperTheme';
 import { colors } from '@/constants/theme';
@@ -16,18 +15,16 @@ const navigationTheme = { ...DarkTheme, colors: { ...DarkTheme.colors, backgroun
 export function AppShell(): ReactNode {
   useEffect(watchForReleases, []);
   return (
-    <GestureHandlerRootView>
-      <QueryClientProvider client={callClient}>
-        <AccountProvider>
-          <PaperTheme>
-            <ThemeProvider value={navigationTheme}>
-              <StatusBar style="light" />
-              <Stack screenOptions={STACK_OPTIONS} />
-              <Notices />
-            </ThemeProvider>
-          </PaperTheme>
-        </AccountProvider>
-      </QueryClientProvider>
-    </GestureHandlerRootView>
+    <QueryClientProvider client={callClient}>
+      <AccountProvider>
+        <PaperTheme>
+          <ThemeProvider value={navigationTheme}>
+            <StatusBar style="light" />
+            <Stack screenOptions={STACK_OPTIONS} />
+            <Notices />
+          </ThemeProvider>
+        </PaperTheme>
+      </AccountProvider>
+    </QueryClientProvider>
   );
 }

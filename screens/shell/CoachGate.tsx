@@ -6,12 +6,15 @@ import { useAccount } from '@/hooks/use-account';
 import { useIsOnline, useWorkspace, useWorkspaceState } from '@/hooks/use-workspace';
 import { OnboardingScreen } from '@/screens/account/OnboardingScreen';
 import { ProfileUnreachable } from '@/screens/account/ProfileUnreachable';
+import { useEditorModule } from '@/screens/shell/LazyEditor';
 import { STACK_OPTIONS } from '@/screens/shell/stack-options';
 
 function ProfileGate(): ReactNode {
   const { uid } = useWorkspace();
   const hasProfile = useWorkspaceState((state) => state.tables.coaches.has(uid));
   useMarkQueue();
+  // Preloads the editors after the first render, so that opening one doesn't wait.
+  useEditorModule();
   return hasProfile ? <Stack screenOptions={STACK_OPTIONS} /> : <WithoutProfile />;
 }
 

@@ -1,1 +1,6 @@
-export { DesignerScreen as default } from '@/screens/drill/DesignerScreen';
+import type { ReactNode } from 'react';
+import { LazyEditor } from '@/screens/shell/LazyEditor';
+
+export default function DrillRoute(): ReactNode {
+  return <LazyEditor name="drill" />;
+}

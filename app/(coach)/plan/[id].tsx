@@ -1,1 +1,6 @@
-export { PlanEditorScreen as default } from '@/screens/plan/PlanEditorScreen';
+import type { ReactNode } from 'react';
+import { LazyEditor } from '@/screens/shell/LazyEditor';
+
+export default function PlanRoute(): ReactNode {
+  return <LazyEditor name="plan" />;
+}

@@ -1,1 +1,6 @@
-export { RunScreen as default } from '@/screens/practice/RunScreen';
+import type { ReactNode } from 'react';
+import { LazyEditor } from '@/screens/shell/LazyEditor';
+
+export default function RunRoute(): ReactNode {
+  return <LazyEditor name="run" />;
+}

@@ -1,1 +1,6 @@
-export { WrapUpScreen as default } from '@/screens/practice/WrapUpScreen';
+import type { ReactNode } from 'react';
+import { LazyEditor } from '@/screens/shell/LazyEditor';
+
+export default function WrapUpRoute(): ReactNode {
+  return <LazyEditor name="wrapUp" />;
+}
