@@ -2,7 +2,7 @@ import { generationQuestion } from '@/backend/ai/generation-question';
 import { type Model, ModelUnreachedError } from '@/backend/ai/model';
 import { AI_LIMITS } from '@/constants/ai';
 import { STARTER_DRILLS } from '@/content/drills';
-import { median, p95 } from '@/dev/bench/figures';
+import { getMedian, getP95 } from '@/dev/bench/metrics';
 import type { Brief, Draft, LibraryDrill } from '@/types/ai';
 import { uncoveredTags } from '@/utils/ai/draft-notes';
 import { isDrawn } from '@/utils/ai/drill-content';
@@ -67,6 +67,6 @@ export function summarize(outcomes: readonly Outcome[]): string {
     `Fits the age      ${share(({ fitsAge }) => fitsAge)}`,
     `Covers the focus  ${share(({ coversFocus }) => coversFocus)}`,
     `Sound diagram     ${share(({ hasSoundDiagrams }) => hasSoundDiagrams)}`,
-    `Latency           median ${median(seconds).toFixed(1)} s, p95 ${p95(seconds).toFixed(1)} s`,
+    `Latency           median ${getMedian(seconds).toFixed(1)} s, p95 ${getP95(seconds).toFixed(1)} s`,
   ].join('\n');
 }
