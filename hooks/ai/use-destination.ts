@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useCurrentSeason } from '@/hooks/season/use-current-season';
+import { useDefaultRosterGroupIds } from '@/hooks/team/use-default-roster-groups';
 import { useCoach, useReadTables, useRecord } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { useToday } from '@/hooks/use-today';
@@ -30,6 +31,7 @@ export function useDestination(givenSeed: PlanSeed | undefined, intoPlanId: stri
   const plan = useRecord('plans', intoPlanId);
   const today = useToday();
   const current = useCurrentSeason();
+  const rosterGroupIds = useDefaultRosterGroupIds();
   // A plan in a shared season goes to its owner, so an assistant has to choose that.
   const [seasonId, chooseSeason] = useState(current.season?.ownerId === coach.id ? current.season.id : null);
   const [newPlanId] = useState(newId);
@@ -39,7 +41,7 @@ export function useDestination(givenSeed: PlanSeed | undefined, intoPlanId: stri
   const seed = givenSeed ?? {
     id: newPlanId,
     ownerId: season?.ownerId ?? coach.id,
-    fields: season ? seasonDefaults(season) : {},
+    fields: season ? seasonDefaults(season) : { rosterGroupIds },
   };
   const known = plan ?? newPlanFields(coach, seed.fields);
   const occasion = {

@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
+import { useActiveSeasons } from '@/hooks/season/use-active-seasons';
+import { useCurrentSeason } from '@/hooks/season/use-current-season';
+import { useDefaultRosterGroupIds } from '@/hooks/team/use-default-roster-groups';
 import { useCoach, useReadTables, useTable } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import { GeneratorSheet } from '@/screens/ai/GeneratorSheet';
@@ -10,7 +13,7 @@ import type { Plan } from '@/types/records';
 import { createRecord } from '@/utils/edits/changes';
 import { newId } from '@/utils/ids';
 import { newPlanFields, type PlanSeed } from '@/utils/plan/new-plan';
-import { createFromCopy } from '@/utils/plan/plan-changes';
+import { createFromCopy, seasonDefaults } from '@/utils/plan/plan-changes';
 
 /** The four ways to start a plan. Each ends in the editor. */
 export function NewPlanSheet({ seed, onClose }: { seed?: PlanSeed; onClose: () => void }): ReactNode {
@@ -18,10 +21,16 @@ export function NewPlanSheet({ seed, onClose }: { seed?: PlanSeed; onClose: () =
   const save = useSave();
   const readTables = useReadTables();
   const hasPlans = useTable('plans').size > 0;
+  const currentSeasonId = useCurrentSeason().season?.id;
+  const season = useActiveSeasons().find(({ id }) => id === currentSeasonId);
+  const rosterGroupIds = useDefaultRosterGroupIds();
   const [way, setWay] = useState<'ai' | 'library' | 'copy' | null>(null);
 
   function create(source?: Plan): void {
-    const target = seed ?? { id: newId(), ownerId: coach.id, fields: {} };
+    // As in the generator, the default is the current season, unless `source` is for another sport.
+    const isInSeason = season && (!source || source.sport === season.sport);
+    const defaults = isInSeason ? seasonDefaults(season) : { rosterGroupIds };
+    const target = seed ?? { id: newId(), ownerId: coach.id, fields: defaults };
     const likeSource = source && {
       sport: source.sport,
       ageGroup: source.ageGroup,

@@ -10,15 +10,18 @@ import { useCurrentSeason } from '@/hooks/season/use-current-season';
 import { useSaveEdits } from '@/hooks/season/use-save-edits';
 import { useSeasonRecords } from '@/hooks/season/use-season-records';
 import { useSeasonSetup } from '@/hooks/season/use-season-setup';
+import { useDefaultRosterGroupIds } from '@/hooks/team/use-default-roster-groups';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { useCoach, useReadTables } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
 import { CoachGroupField, RosterGroupsField } from '@/screens/team/LinkFields';
 import type { FieldsOf, Season } from '@/types/records';
+import { inEdits } from '@/utils/edits/changes';
 import { countOf } from '@/utils/format';
 import { packEdits } from '@/utils/import/batches';
 import { updatePlan } from '@/utils/plan/plan-changes';
 import { newSeasonFields, seasonSchemaAround } from '@/utils/season/seasons';
+import { propagateRosterGroups } from '@/utils/team/roster-links';
 
 interface Props {
   /** Leave it out to make a new one, which becomes the season on show. */
@@ -28,7 +31,9 @@ interface Props {
 }
 
 export function SeasonSheet({ season, onCreated, onClose }: Props): ReactNode {
-  const record = useRecordForm('seasons', season, newSeasonFields(useCoach(), useToday()));
+  const today = useToday();
+  const defaults = { ...newSeasonFields(useCoach(), today), rosterGroupIds: useDefaultRosterGroupIds() };
+  const record = useRecordForm('seasons', season, defaults);
   const form = useFieldsForm(seasonSchemaAround(useSeasonRecords('phases', season?.id)), record.initial);
   const { choose } = useCurrentSeason();
   const [, startSetup] = useSeasonSetup();
@@ -37,17 +42,18 @@ export function SeasonSheet({ season, onCreated, onClose }: Props): ReactNode {
 
   const [sharesPlans, setSharesPlans] = useState(true);
   const isNewlyShared = form.values.groupId !== null && form.values.groupId !== record.initial.groupId;
-  const privatePlans = useSeasonRecords('plans', isNewlyShared ? season?.id : null).filter(
-    ({ groupId }) => groupId === null,
-  );
+  const plans = useSeasonRecords('plans', season?.id);
+  const privatePlans = isNewlyShared ? plans.filter(({ groupId }) => groupId === null) : [];
 
   function save(values: FieldsOf<'seasons'>): boolean {
     if (!record.save(values)) return false;
     if (season) {
       const following = sharesPlans ? privatePlans : [];
-      return saveEdits(
-        packEdits(following.map((plan) => updatePlan(plan, { groupId: values.groupId }, readTables()))),
-      );
+      const rosterChange = { previousIds: record.initial.rosterGroupIds, nextIds: values.rosterGroupIds };
+      return saveEdits([
+        ...packEdits(following.map((plan) => updatePlan(plan, { groupId: values.groupId }, readTables()))),
+        ...inEdits(propagateRosterGroups(plans, rosterChange, today)),
+      ]);
     }
     choose(record.id);
     startSetup(record.id);

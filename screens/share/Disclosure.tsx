@@ -1,5 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { PublicFacts } from '@/components/share/PublicFacts';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Stack';
 import { Banner } from '@/components/ui/Status';
 import { MESSAGES } from '@/constants/messages';
 import { useTable } from '@/hooks/use-records';
@@ -12,10 +14,11 @@ interface Props {
   rosterGroupIds: readonly string[];
   shown: readonly string[];
   hidden: string;
+  onLinkRosterGroup: () => void;
 }
 
 /** What will be public, and what would keep a family from answering. */
-export function Disclosure({ subject, rosterGroupIds, shown, hidden }: Props): ReactNode {
+export function Disclosure({ subject, rosterGroupIds, shown, hidden, onLinkRosterGroup }: Props): ReactNode {
   const [allGroups, allAthletes] = [useTable('rosterGroups'), useTable('athletes')];
   const groups = useMemo(
     () => rosterGroupIds.flatMap((id) => allGroups.get(id) ?? []),
@@ -29,11 +32,14 @@ export function Disclosure({ subject, rosterGroupIds, shown, hidden }: Props): R
   return (
     <>
       {groups.length === 0 && (
-        <Banner
-          tone="caution"
-          message={MESSAGES.attendanceOff}
-          detail={`Link a roster group to this ${subject} so that families can answer IN or OUT.`}
-        />
+        <Column gap="sm">
+          <Banner
+            tone="caution"
+            message={MESSAGES.attendanceOff}
+            detail={`Link a roster group to this ${subject} so that families can answer IN or OUT.`}
+          />
+          <Button label="Link a roster group" icon="users" onPress={onLinkRosterGroup} />
+        </Column>
       )}
       {ambiguous.length > 0 && (
         <Banner

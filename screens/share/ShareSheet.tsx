@@ -9,6 +9,7 @@ import { useRecord, useTable } from '@/hooks/use-records';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { Disclosure } from '@/screens/share/Disclosure';
 import { SharingSheet } from '@/screens/share/SharingSheet';
+import { LinkGroupsSheet } from '@/screens/team/LinkGroupsSheet';
 import { formatDate } from '@/utils/format';
 import { placeOf } from '@/utils/season/wording';
 import { codePath } from '@/utils/share/addresses';
@@ -40,6 +41,7 @@ export function ShareSheet({ planId, onClose }: { planId: string; onClose: () =>
   const locations = useTable('locations');
   const sharing = useShareCode(planId);
   const [openedAt] = useState(Date.now);
+  const [isLinking, setIsLinking] = useState(false);
   if (!plan) return null;
 
   const grant = sharing.grant && !hasCodeEnded(sharing.grant, plan, openedAt) ? sharing.grant : null;
@@ -63,7 +65,16 @@ export function ShareSheet({ planId, onClose }: { planId: string; onClose: () =>
       }
       onClose={onClose}
     >
-      <Disclosure subject="plan" rosterGroupIds={plan.rosterGroupIds} shown={SHOWN} hidden={HIDDEN} />
+      <Disclosure
+        subject="plan"
+        rosterGroupIds={plan.rosterGroupIds}
+        shown={SHOWN}
+        hidden={HIDDEN}
+        onLinkRosterGroup={() => setIsLinking(true)}
+      />
+      {isLinking && (
+        <LinkGroupsSheet plan={plan} seasonId={plan.seasonId} onClose={() => setIsLinking(false)} />
+      )}
     </SharingSheet>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { QrCard } from '@/components/share/QrCard';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { copyText } from '@/hooks/share-text';
 import { feedAddress, viewerAddress } from '@/hooks/share/addresses';
 import { useTeamLink } from '@/hooks/share/use-sharing';
@@ -9,6 +10,8 @@ import { useRecord, useRecords } from '@/hooks/use-records';
 import { useWorkspace } from '@/hooks/use-workspace';
 import { Disclosure } from '@/screens/share/Disclosure';
 import { SharingSheet } from '@/screens/share/SharingSheet';
+import { LinkGroupsSheet } from '@/screens/team/LinkGroupsSheet';
+import type { Season } from '@/types/records';
 import type { TeamLink } from '@/types/sharing';
 import { formatDate } from '@/utils/format';
 import { teamPath } from '@/utils/share/addresses';
@@ -22,11 +25,14 @@ const SHOWN = [
 const HIDDEN =
   "Drafts' blocks, other events, location notes and everyone's IN or OUT stay private. The calendar holds no athletes' names or notes.";
 
-function LinkCard({ link, lastDay }: { link: TeamLink; lastDay: string }): ReactNode {
+function LinkCard({ link, season }: { link: TeamLink; season: Season }): ReactNode {
   const address = viewerAddress(teamPath(link.token));
   return (
     <Column gap="snug">
-      <QrCard address={address} footnote={`Works through ${formatDate(lastDay)}`} />
+      <Text variant="title" centered>
+        {season.name}
+      </Text>
+      <QrCard address={address} footnote={`Works through ${formatDate(season.endDate)}`} />
       <Button label="Copy link" icon="link" onPress={() => void copyText('Link', address)} />
       <Button
         label="Copy calendar address"
@@ -42,6 +48,7 @@ export function TeamLinkSheet({ seasonId, onClose }: { seasonId: string; onClose
   const season = useRecord('seasons', seasonId);
   const sharing = useTeamLink(seasonId);
   const [openedAt] = useState(Date.now);
+  const [isLinking, setIsLinking] = useState(false);
   const plans = useRecords('plans');
   // A plan may link other groups than its season does, and their names are published too.
   const rosterGroupIds = useMemo(() => {
@@ -66,12 +73,19 @@ export function TeamLinkSheet({ seasonId, onClose }: { seasonId: string; onClose
       shared={
         link && {
           invitation: teamInvitation(season, viewerAddress(teamPath(link.token))),
-          view: <LinkCard link={link} lastDay={season.endDate} />,
+          view: <LinkCard link={link} season={season} />,
         }
       }
       onClose={onClose}
     >
-      <Disclosure subject="season" rosterGroupIds={rosterGroupIds} shown={SHOWN} hidden={HIDDEN} />
+      <Disclosure
+        subject="season"
+        rosterGroupIds={rosterGroupIds}
+        shown={SHOWN}
+        hidden={HIDDEN}
+        onLinkRosterGroup={() => setIsLinking(true)}
+      />
+      {isLinking && <LinkGroupsSheet seasonId={seasonId} onClose={() => setIsLinking(false)} />}
     </SharingSheet>
   );
 }

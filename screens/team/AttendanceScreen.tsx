@@ -88,7 +88,9 @@ function PracticeAttendance({ entry }: { entry: ScheduleEntry }): ReactNode {
       ) : (
         <NobodyListed isEnabled={isEnabled} onLink={link} />
       )}
-      {isLinking && <LinkGroupsSheet entry={entry} onClose={() => setIsLinking(false)} />}
+      {isLinking && (
+        <LinkGroupsSheet plan={entry.plan} seasonId={entry.seasonId} onClose={() => setIsLinking(false)} />
+      )}
     </StackScreen>
   );
 }

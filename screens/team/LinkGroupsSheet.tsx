@@ -4,35 +4,47 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useSaveEdits } from '@/hooks/season/use-save-edits';
+import { useSeasonRecords } from '@/hooks/season/use-season-records';
 import { useOwnRecords, useReadTables, useRecord, useTable } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
+import { useToday } from '@/hooks/use-today';
 import { RosterGroupSheet } from '@/screens/team/RosterGroupSheet';
-import { updateRecord } from '@/utils/edits/changes';
+import type { Plan } from '@/types/records';
+import { inEdits, updateRecord } from '@/utils/edits/changes';
 import { countOf } from '@/utils/format';
 import { sortedByName, toggled } from '@/utils/lists';
 import { updatePlan } from '@/utils/plan/plan-changes';
-import type { ScheduleEntry } from '@/utils/season/entries';
+import { propagateRosterGroups } from '@/utils/team/roster-links';
 
-/** Chooses whose attendance a practice takes. Until it has a plan, that is a choice for its whole season. */
-export function LinkGroupsSheet({
-  entry: { plan, seasonId },
-  onClose,
-}: {
-  entry: ScheduleEntry;
+interface Props {
+  /** When undefined, the groups are linked to the season. */
+  plan?: Plan;
+  seasonId: string | null;
   onClose: () => void;
-}): ReactNode {
+}
+
+/** Chooses whose attendance a plan or a whole season takes. */
+export function LinkGroupsSheet({ plan, seasonId, onClose }: Props): ReactNode {
   const save = useSave();
+  const saveEdits = useSaveEdits();
+  const today = useToday();
   const readTables = useReadTables();
   const season = useRecord('seasons', seasonId);
+  const seasonPlans = useSeasonRecords('plans', seasonId);
   const athletes = useTable('athletes');
   const groups = sortedByName(useOwnRecords('rosterGroups'));
   const [isCreating, setIsCreating] = useState(false);
   const linkedIds = (plan ?? season)?.rosterGroupIds ?? [];
 
   function toggle(groupId: string): void {
-    const values = { rosterGroupIds: toggled(linkedIds, groupId) };
-    if (plan) save(updatePlan(plan, values, readTables()));
-    else if (season) save(updateRecord('seasons', season.id, values));
+    const nextIds = toggled(linkedIds, groupId);
+    if (plan) {
+      save(updatePlan(plan, { rosterGroupIds: nextIds }, readTables()));
+    } else if (season) {
+      const planChanges = propagateRosterGroups(seasonPlans, { previousIds: linkedIds, nextIds }, today);
+      saveEdits(inEdits([updateRecord('seasons', season.id, { rosterGroupIds: nextIds }), ...planChanges]));
+    }
   }
 
   return (
@@ -44,7 +56,7 @@ export function LinkGroupsSheet({
       <Text color="textSoft">
         {plan
           ? 'Athletes in these groups are on the board, and can answer IN or OUT from a share code.'
-          : `This practice has no plan yet, so your choice goes for every unplanned practice in ${season?.name}.`}
+          : `Your choice goes for every upcoming practice in ${season?.name}, unless its plan has groups of its own.`}
       </Text>
       {groups.length > 0 && (
         <ListGroup>
