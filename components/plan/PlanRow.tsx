@@ -19,6 +19,8 @@ interface Props {
   today: string;
   locationName?: string;
   groupName?: string;
+  /** Shown in place of the age group and sport, which two teams can have in common. */
+  seasonName?: string;
   onPress: (plan: Plan) => void;
 }
 
@@ -27,6 +29,7 @@ export const PlanRow = memo(function PlanRow({
   today,
   locationName,
   groupName,
+  seasonName,
   onPress,
 }: Props): ReactNode {
   const [year, , day] = plan.date.split('-');
@@ -64,7 +67,7 @@ export const PlanRow = memo(function PlanRow({
             </View>
           ) : null}
           <Text variant="small" color="textFaint" numberOfLines={1} style={styles.focus}>
-            {joinFacts(`${plan.ageGroup} ${plan.sport}`, untitledFocus.join(', '))}
+            {joinFacts(seasonName ?? `${plan.ageGroup} ${plan.sport}`, untitledFocus.join(', '))}
           </Text>
         </Row>
       </Column>

@@ -116,6 +116,7 @@ export function PlansScreen(): ReactNode {
                 today={today}
                 locationName={locations.get(item.locationId ?? '')?.name}
                 groupName={groups.find(({ id }) => id === item.groupId)?.name}
+                seasonName={seasons.size > 1 ? seasons.get(item.seasonId ?? '')?.name : undefined}
                 onPress={openPlan}
               />
             )

@@ -8,17 +8,23 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { space } from '@/constants/theme';
 import { viewerAddress } from '@/hooks/share/addresses';
+import { useAccount } from '@/hooks/use-account';
+import { JoinCoachGroupSheet } from '@/screens/team/CoachGroupSheets';
+import { INVITE_CODE_LENGTH, isCode, normalizeCode } from '@/utils/codes';
 import { codePath, readTypedCode, teamPath } from '@/utils/share/addresses';
 import { VIEWER_WORDS } from '@/utils/share/trouble';
 
 export function EnterCodeScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
+  const [isJoining, setIsJoining] = useState(false);
+  const isSignedIn = useAccount().status === 'signedIn';
 
   function open(): void {
     const read = readTypedCode(typed);
     if ('code' in read) router.push(codePath(read.code));
     else if ('token' in read) void Linking.openURL(viewerAddress(teamPath(read.token)));
+    else if (isSignedIn && isCode(normalizeCode(typed), INVITE_CODE_LENGTH)) setIsJoining(true);
     else setProblem(read.problem);
   }
 
@@ -45,6 +51,9 @@ export function EnterCodeScreen(): ReactNode {
         onSubmit={open}
       />
       <Button label="Open plan" variant="primary" onPress={open} />
+      {isJoining && (
+        <JoinCoachGroupSheet initialCode={normalizeCode(typed)} onClose={() => setIsJoining(false)} />
+      )}
     </StackScreen>
   );
 }

@@ -50,9 +50,12 @@ export function NewCoachGroupSheet({ onClose }: Props): ReactNode {
   );
 }
 
-export function JoinCoachGroupSheet({ onClose }: Props): ReactNode {
+export function JoinCoachGroupSheet({
+  initialCode = '',
+  onClose,
+}: Props & { initialCode?: string }): ReactNode {
   const { mutate, isPending, error, variables } = useEnterGroup('joinGroup');
-  const form = useFieldsForm(groupCallables.joinGroup.input, { inviteCode: '' });
+  const form = useFieldsForm(groupCallables.joinGroup.input, { inviteCode: initialCode });
   const code = form.field('inviteCode');
 
   function join(values: { inviteCode: string }): boolean {

@@ -8,6 +8,7 @@ import { TabScreen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { space } from '@/constants/theme';
 import { useOwnRecords } from '@/hooks/use-records';
+import { TeamLinkButton } from '@/screens/share/TeamLinkButton';
 import { SyncTrouble } from '@/screens/sync/SyncMark';
 import { AddAthletesSheet } from '@/screens/team/AddAthletesSheet';
 import { CoachGroupsPane } from '@/screens/team/CoachGroupsPane';
@@ -28,7 +29,7 @@ export function ConnectScreen(): ReactNode {
   const group = groups.find(({ id }) => id === groupId);
   // With one group, an athlete added outside it would be missing from every board.
   const newcomers = { groupId: (groups.length === 1 ? groups[0] : group)?.id, onClose: () => setOpen(null) };
-  const actions = view === 'roster' && hasRoster && (
+  const rosterActions = view === 'roster' && hasRoster && (
     <>
       <Chip label="Import" icon="upload" onPress={() => setOpen('import')} />
       <IconButton label="Add athletes" icon="plus" variant="primary" onPress={() => setOpen('add')} />
@@ -36,7 +37,7 @@ export function ConnectScreen(): ReactNode {
   );
 
   return (
-    <TabScreen fixed title="Connect" actions={actions}>
+    <TabScreen fixed title="Connect" actions={view === 'attendance' ? <TeamLinkButton /> : rosterActions}>
       <Column gap="snug" style={styles.controls}>
         <SyncTrouble />
         <Segmented

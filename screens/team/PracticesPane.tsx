@@ -15,6 +15,7 @@ import { MESSAGES } from '@/constants/messages';
 import { space } from '@/constants/theme';
 import { useScheduleTables } from '@/hooks/season/use-schedule-tables';
 import { useAttendance } from '@/hooks/team/use-attendance';
+import { useTable } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
 import { NewPlanSheet } from '@/screens/plan/NewPlanSheet';
 import { formatDate, formatDay, joinFacts } from '@/utils/format';
@@ -25,6 +26,8 @@ import { datePart, plusDays } from '@/utils/wall-clock';
 
 function PracticeRow({ entry, today }: { entry: ScheduleEntry; today: string }): ReactNode {
   const { isEnabled, counts } = useAttendance(entry.id);
+  const seasons = useTable('seasons');
+  const seasonName = seasons.size > 1 && seasons.get(entry.seasonId ?? '')?.name;
   const isToday = datePart(entry.start) === today;
   const day = (entry.start.startsWith(today.slice(0, 4)) ? formatDay : formatDate)(entry.start);
   return (
@@ -34,7 +37,7 @@ function PracticeRow({ entry, today }: { entry: ScheduleEntry; today: string }):
           {joinFacts(isToday ? 'Today' : day, entry.cancelled ? 'Canceled' : formatHours(entry))}
         </Text>
         <Text variant="title" numberOfLines={2} style={entry.cancelled && styles.cancelled}>
-          {entry.title}
+          {joinFacts(entry.title, seasonName)}
         </Text>
         {isEnabled ? (
           <HeadcountLine counts={counts} />
