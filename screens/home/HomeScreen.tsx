@@ -23,7 +23,6 @@ import { EntryList } from '@/screens/season/EntryList';
 import { PlanPracticeSheet } from '@/screens/season/PlanPracticeSheet';
 import { SeasonSheet } from '@/screens/season/SeasonSheet';
 import { SyncMark, SyncTrouble } from '@/screens/sync/SyncMark';
-import { coachName } from '@/utils/coach-name';
 import { formatLongDay } from '@/utils/format';
 import { agendaOn } from '@/utils/season/agenda';
 import type { ScheduleEntry } from '@/utils/season/entries';
@@ -93,7 +92,7 @@ export function HomeScreen(): ReactNode {
   return (
     <TabScreen
       overline={greetingAt(hour)}
-      title={coachName(coach).split(/\s/)[0]!}
+      title={coach.displayName.trim().split(/\s/)[0] || 'Coach'}
       double={isWide}
       actions={actions}
     >

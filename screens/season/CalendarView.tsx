@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { MonthCard } from '@/components/season/MonthCard';
 import { Panes } from '@/components/season/Panes';
+import { useIsWide } from '@/components/ui/use-is-wide';
 import { firstWeekday } from '@/hooks/season/first-weekday';
 import { useScheduleTables } from '@/hooks/season/use-schedule-tables';
 import { useToday } from '@/hooks/use-today';
@@ -13,6 +14,7 @@ import { monthOf } from '@/utils/season/months';
 
 export function CalendarView({ season, isOwner }: SeasonViewProps): ReactNode {
   const today = useToday();
+  const isWide = useIsWide();
   const tables = useScheduleTables();
   // Until the coach picks a day, the calendar follows today.
   const [picked, setPicked] = useState<{ day?: string; month?: string }>({});
@@ -23,7 +25,7 @@ export function CalendarView({ season, isOwner }: SeasonViewProps): ReactNode {
   return (
     <Panes>
       <>
-        <FirstSteps season={season} />
+        {!isWide && <FirstSteps season={season} />}
         <MonthCard
           month={month}
           marks={marks}
@@ -35,7 +37,10 @@ export function CalendarView({ season, isOwner }: SeasonViewProps): ReactNode {
           onChoose={showDay}
         />
       </>
-      <DayAgenda season={season} isOwner={isOwner} date={day} onShowDay={showDay} />
+      <>
+        <DayAgenda season={season} isOwner={isOwner} date={day} onShowDay={showDay} />
+        {isWide && <FirstSteps season={season} />}
+      </>
     </Panes>
   );
 }

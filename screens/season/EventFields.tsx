@@ -4,6 +4,7 @@ import { EventTimeFields } from '@/components/season/EventTimeFields';
 import { Segmented } from '@/components/ui/Choices';
 import { optionsOf } from '@/components/ui/options';
 import { Pair } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import type { FieldsForm } from '@/components/ui/use-fields-form';
@@ -43,8 +44,11 @@ export function EventFields({ form, clashes, staysPractice, children }: Props): 
         <LocationField ownerId={uid} {...form.field('locationId')} />
         <TextField label="Area" placeholder="Court 2" {...form.field('area')} />
       </Pair>
+      {clashes.some(({ cause }) => cause === 'location') && (
+        <Text variant="small">Sharing the place? Give each team its own area, and they no longer clash.</Text>
+      )}
       <TextField
-        label="Note for families"
+        label="Note to families"
         multiline
         placeholder="Bring both jerseys"
         {...form.field('teamNote')}

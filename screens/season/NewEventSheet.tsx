@@ -41,7 +41,7 @@ export function NewEventSheet({
 }: Props): ReactNode {
   const form = useFieldsForm(eventFormSchema(season, weekly), blankEventForm(season, date, type));
   const saveEdits = useSaveEdits();
-  const events = newEvents(form.values, season.id);
+  const events = weekly && !repeats(form.values) ? [] : newEvents(form.values, season.id);
   const clashes = clashesWith(events, useScheduleTables());
   const practices = countOf(events.length, 'practice');
 

@@ -14,6 +14,7 @@ type Cause = (typeof CAUSES)[number];
 
 export interface Clash {
   readonly other: ScheduleEntry;
+  readonly cause: Cause;
   readonly isConflict: boolean;
   readonly message: string;
 }
@@ -54,7 +55,7 @@ export function clashesWith(bookings: readonly Booking[], tables: ScheduleTables
     const causes = live.map((booking) => causeOf(booking, other));
     const cause = CAUSES.find((candidate) => causes.includes(candidate));
     return cause
-      ? [{ other, isConflict: cause !== 'otherTeam', message: messageFor(cause, other, tables) }]
+      ? [{ other, cause, isConflict: cause !== 'otherTeam', message: messageFor(cause, other, tables) }]
       : [];
   });
   return [

@@ -3,6 +3,7 @@ import { LIMITS } from '@/constants/limits';
 import { dateSchema, titleSchema } from '@/types/fields';
 import type { FieldsOf, Season } from '@/types/records';
 import { eventFieldsSchema } from '@/types/season';
+import { ageGuideline } from '@/utils/analysis/age-guideline';
 import { formatDate } from '@/utils/format';
 import { newId } from '@/utils/ids';
 import type { ScheduleEntry } from '@/utils/season/entries';
@@ -25,8 +26,17 @@ export const USUAL_TITLES: Record<EventType, string> = {
   other: 'Event',
 };
 
+const DEFAULT_MINUTES = 90;
+
+/** Capped by the age guideline for a practice, or the analysis would flag the default as too long. */
+function getDefaultMinutes(season: Season, type: EventType): number {
+  const guideline = type === 'practice' ? ageGuideline(season) : null;
+  return Math.min(DEFAULT_MINUTES, guideline?.maxMinutes ?? DEFAULT_MINUTES);
+}
+
 export function blankEventForm(season: Season, date: string, type: EventType): EventForm {
-  const times = { start: joinDateTime(date, '18:00'), end: joinDateTime(date, '19:30'), allDay: false };
+  const start = joinDateTime(date, '18:00');
+  const times = { start, end: plusMinutes(start, getDefaultMinutes(season, type)), allDay: false };
   return {
     type,
     title: '',
