@@ -72,7 +72,7 @@ export const DrillAtAGlance = memo(function DrillAtAGlance({ drill, diagramHeigh
           </Row>
           <Column gap="xs" style={styles.centered}>
             <Text centered aria-live="polite">
-              {hasPages && <Text variant="caption">{position}&ensp;</Text>}
+              {hasPages && <Text variant="caption">{position} ·&ensp;</Text>}
               {step.caption}
             </Text>
             <DiagramLegend surface={drill.court.surface} steps={steps} />

@@ -31,6 +31,8 @@ const NONE: readonly ListedDrill[] = [];
 
 interface Props {
   firstFilters: Record<Shelf, DrillFilter>;
+  /** Opens on the starter drills while all of the coach's matching drills are copies of them. */
+  prefersStarters?: boolean;
   onOpen: (drill: ListedDrill) => void;
   /** An icon button for a drill's card. */
   renderAction: (drill: ListedDrill) => ReactNode;
@@ -48,7 +50,7 @@ function StartersOnTheirWay(): ReactNode {
 }
 
 /** The coach's drills and the starter drills, with search and filters. */
-export function DrillBrowser({ firstFilters, onOpen, renderAction }: Props): ReactNode {
+export function DrillBrowser({ firstFilters, prefersStarters, onOpen, renderAction }: Props): ReactNode {
   const { uid } = useWorkspace();
   const records = useRecords('drills');
   const starters = useWorkspaceState((state) => state.starterDrills);
@@ -64,7 +66,10 @@ export function DrillBrowser({ firstFilters, onOpen, renderAction }: Props): Rea
 
   // Until the coach starts browsing, the shelf follows whether they have drills of their own to show.
   const [keptShelf, setShelf] = useState<Shelf | null>(null);
-  const shelf = keptShelf ?? (filterDrills(mine, firstFilters.mine).length > 0 ? 'mine' : 'starters');
+  const hasOwnDrills = filterDrills(mine, firstFilters.mine).some(
+    ({ starterId }) => !prefersStarters || starterId === null,
+  );
+  const shelf = keptShelf ?? (hasOwnDrills ? 'mine' : 'starters');
   const onThisShelf =
     <Value,>(handle: (value: Value) => void) =>
     (value: Value): void => {

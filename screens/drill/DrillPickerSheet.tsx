@@ -42,6 +42,7 @@ export function DrillPickerSheet({ plan, onPick, allowNew, onClose }: Props): Re
       footer={allowNew && <Button label="New drill" icon="pen-tool" onPress={drawNew} />}
     >
       <DrillBrowser
+        prefersStarters
         firstFilters={{ mine: filter, starters: filter }}
         onOpen={setPreviewed}
         renderAction={(drill) => (

@@ -14,14 +14,21 @@ import type { Plan } from '@/types/records';
 import { capitalize } from '@/utils/format';
 import { newBlock } from '@/utils/plan/blocks';
 import { addBlock, addDrillBlock } from '@/utils/plan/plan-changes';
+import { createStationsBlock } from '@/utils/practice/stations';
 
 /** One tap adds a block of the usual length, in its usual place. */
-export function AddBlock({ plan }: { plan: Plan }): ReactNode {
+export function AddBlock({ plan, onOpen }: { plan: Plan; onOpen: (blockId: string) => void }): ReactNode {
   const save = useSave();
   const readTables = useReadTables();
   const { uid } = useWorkspace();
   const [source, setSource] = useState<'library' | 'ai' | null>(null);
   const close = (): void => setSource(null);
+
+  function addStations(): void {
+    const block = createStationsBlock();
+    if (save(addBlock(plan, block))) onOpen(block.id);
+  }
+
   return (
     <Column gap="sm" style={styles.section}>
       <Text variant="label">Add a block</Text>
@@ -36,6 +43,7 @@ export function AddBlock({ plan }: { plan: Plan }): ReactNode {
             onPress={() => save(addBlock(plan, newBlock(kind)))}
           />
         ))}
+        <Chip icon="plus" label="Stations" onPress={addStations} />
       </Row>
       {source === 'library' && (
         <DrillPickerSheet

@@ -54,6 +54,16 @@ export function BlockSheet({
     );
   }
 
+  const minutesField = (
+    <Stepper
+      label="Minutes"
+      min={1}
+      max={LIMITS.blockMinutes}
+      step={5}
+      hint={block.actualMinutes === null ? undefined : `It took ${block.actualMinutes} min.`}
+      {...field('minutes')}
+    />
+  );
   const footer = (
     <Row>
       <IconButton label="Remove block" icon="trash-2" variant="danger" onPress={remove} />
@@ -81,17 +91,10 @@ export function BlockSheet({
         maxLength={LIMITS.titleLength}
         {...field('title')}
       />
-      {!block.stations && <BlockDrill plan={plan} block={block} onLeave={onClose} />}
+      {block.stations ? minutesField : <BlockDrill plan={plan} block={block} onLeave={onClose} />}
       <StationsEditor plan={plan} block={block} />
       <Segmented label="Kind" options={optionsOf(BLOCK_KINDS)} {...field('kind')} />
-      <Stepper
-        label="Minutes"
-        min={1}
-        max={LIMITS.blockMinutes}
-        step={5}
-        hint={block.actualMinutes === null ? undefined : `It took ${block.actualMinutes} min.`}
-        {...field('minutes')}
-      />
+      {!block.stations && minutesField}
       <Segmented label="Intensity" options={INTENSITIES} {...field('intensity')} />
       <LiveTextField
         label="Notes"

@@ -88,7 +88,7 @@ function PlanEditor({ plan }: { plan: Plan }): ReactNode {
             plan={plan}
             blocks={blocks}
             header={header}
-            footer={<AddBlock plan={plan} />}
+            footer={<AddBlock plan={plan} onOpen={setOpenBlockId} />}
             onOpen={setOpenBlockId}
           />
         </Column>

@@ -2,11 +2,22 @@ import type { DrillFields } from '@/types/drill';
 import type { Block, Station } from '@/types/plan';
 import { joinFacts } from '@/utils/format';
 import { newId } from '@/utils/ids';
+import { newBlock, type NewBlock } from '@/utils/plan/blocks';
 import { formatCountdown, MINUTE_SECONDS } from '@/utils/practice/durations';
 import type { AthleteOnBoard } from '@/utils/team/attendance';
 
 export function newStation(values: Partial<Station> = {}): Station {
   return { id: newId(), title: '', drillId: null, coach: '', area: '', ...values };
+}
+
+const DEFAULT_STATION_COUNT = 3;
+const DEFAULT_ROTATION_MINUTES = 6;
+
+export function createStationsBlock(): NewBlock {
+  return newBlock('drill', {
+    minutes: DEFAULT_STATION_COUNT * DEFAULT_ROTATION_MINUTES,
+    stations: Array.from({ length: DEFAULT_STATION_COUNT }, () => newStation()),
+  });
 }
 
 export function stationTitle(station: Pick<Station, 'title'>, index: number): string {
