@@ -1,6 +1,7 @@
 import {
   createUserWithEmailAndPassword,
   EmailAuthProvider,
+  onAuthStateChanged,
   reauthenticateWithCredential,
   signInWithCustomToken,
   signInWithEmailAndPassword,
@@ -45,6 +46,11 @@ export async function signInAgain(password: string): Promise<void> {
 export function signOut(): Promise<void> {
   expectDeletionOf(null);
   return auth.signOut();
+}
+
+/** Calls `listener` when Auth restores, signs in or signs out the user. */
+export function subscribeToUser(listener: () => void): () => void {
+  return onAuthStateChanged(auth, listener);
 }
 
 /** True until Auth has answered, so that the password is never withheld from a coach who has one. */
