@@ -4,10 +4,10 @@ import { dependencies } from '@/package.json';
 
 const INSTALLED_ON_DEPLOY = ['firebase-admin', 'firebase-functions'] as const;
 
-export function functionsBundle(entry: string, folder: string): BuildOptions {
+function getBuildOptions(entry: string, outputDirectory: string): BuildOptions {
   return {
     entryPoints: [entry],
-    outfile: `${folder}/index.js`,
+    outfile: `${outputDirectory}/index.js`,
     bundle: true,
     platform: 'node',
     target: 'node20',
@@ -20,7 +20,7 @@ export function functionsBundle(entry: string, folder: string): BuildOptions {
 
 /** A folder that Firebase can deploy or emulate. */
 export async function bundleFunctions(entry: string, folder: string): Promise<void> {
-  await build(functionsBundle(entry, folder));
+  await build(getBuildOptions(entry, folder));
   const manifest = {
     name: 'drillwright-functions',
     private: true,

@@ -11,4 +11,3 @@ export const appSettingsSchema = z.object({
   EXPO_PUBLIC_AUTH_URL: addressSchema.optional(),
   EXPO_PUBLIC_FIRESTORE_URL: addressSchema.optional(),
 });
-export type AppSettings = z.infer<typeof appSettingsSchema>;

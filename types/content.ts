@@ -30,4 +30,3 @@ export type StarterDrill = z.infer<typeof starterDrillSchema>;
 /** What the service supplies to every coach, by collection. */
 export const CONTENT_SCHEMAS = { courses: courseSchema, starterDrills: starterDrillSchema };
 export type ContentKind = keyof typeof CONTENT_SCHEMAS;
-export type ContentOf<Kind extends ContentKind> = z.infer<(typeof CONTENT_SCHEMAS)[Kind]>;

@@ -30,19 +30,19 @@ test('a plan and a drill print from the app under a strict script policy @print'
     await expect.poll(read).toHaveLength(index + 1);
     return (await read())[index];
   }
-  async function open(path) {
+  async function openPrintSheet(path, menuLabel) {
     await page.goto(path);
     await page.evaluate(catchPrints);
     await page.evaluate(() => {
       const policy = { httpEquiv: 'Content-Security-Policy', content: "script-src 'self'; frame-src 'none'" };
       document.head.append(Object.assign(document.createElement('meta'), policy));
     });
-    await button(page, 'More actions').click();
+    await button(page, menuLabel).click();
     await button(page, /^Print/).click();
   }
   await coach.seed(practiceRecords({ title: MARKUP, wrapUpNote: 'Ben was limping' }));
   await signIn(page, coach);
-  await open('/plan/plan');
+  await openPrintSheet('/plan/plan', 'More actions');
   await expect(page.getByRole('switch', { name: 'Roll call' })).toBeVisible();
   await expectAccessible(page);
 
@@ -58,7 +58,7 @@ test('a plan and a drill print from the app under a strict script policy @print'
   await button(page, 'Print').click();
   expect(await printed(1)).toEqual({ paper: 'a4', text: expect.stringContaining('Roll callAvaBen') });
 
-  await open('/drill/zigzag');
+  await openPrintSheet('/drill/zigzag', 'More');
   expect((await printed(0)).text).toMatch(/^Zigzag relay.*Step 1.*Eyes up/);
 });
 

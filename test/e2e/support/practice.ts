@@ -4,7 +4,7 @@ import { blocksOf, make } from '@/test/support/records';
 import { newStation } from '@/utils/practice/stations';
 import { localDate, plusDays } from '@/utils/wall-clock';
 
-export const TODAY = localDate();
+const TODAY = localDate();
 export const NAMES = ['Ava', 'Ben', 'Cleo', 'Dev', 'Elena', 'Finn', 'Gia', 'Hugo'];
 
 /** The instant that many minutes after the practice's scheduled start, 10:00 today. */

@@ -41,8 +41,11 @@ describe.each(Object.entries(DRILL_FOLDERS))('%s drills', (folder, load) => {
   const faults = (check: (drill: StarterDrill) => string[]) =>
     drills.flatMap((drill) => check(drill).map((fault) => `${drill.id}: ${fault}`));
 
+  it('have the expected count', () => {
+    expect(drills).toHaveLength(folder === 'any-sport' ? 20 : 30);
+  });
+
   it('meet the schema and its limits', () => {
-    expect(drills).not.toEqual([]);
     expect(
       faults(
         (drill) => CONTENT_SCHEMAS.starterDrills.safeParse(drill).error?.issues.map(describeIssue) ?? [],
