@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { space } from '@/constants/theme';
 
 interface Props<Item> {
@@ -14,10 +15,12 @@ const EDGE = space.gutter - GAP / 2;
 /** A drill that arrives at the top should come into view, not push the list down behind it. */
 const LET_CONTENT_SHIFT = { disabled: true };
 
-/** As many columns as fit, and at least two. Only the cards in view are drawn. */
+/** As many columns as fit, and at least two unless the text is large. Only the cards in view are drawn. */
 export function DrillGrid<Item extends { id: string }>({ drills, renderCard }: Props<Item>): ReactNode {
   const [width, setWidth] = useState(0);
-  const columns = Math.max(2, Math.round(width / USUAL_CELL_WIDTH));
+  const { fontScale } = useWindowDimensions();
+  const minColumnCount = useIsLargeText() ? 1 : 2;
+  const columns = Math.max(minColumnCount, Math.round(width / (USUAL_CELL_WIDTH * fontScale)));
   const cardWidth = Math.floor((width - 2 * EDGE) / columns) - GAP;
   return (
     // On the web a screen under another has no width, and should keep its place in the list.

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, radius, space } from '@/constants/theme';
 
 /** A long word or phrase is set smaller, so that it fits a narrow tile unbroken. */
@@ -17,8 +18,9 @@ interface Props {
 }
 
 export function StatTile({ icon, label, value, detail, onPress }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <Tappable onPress={() => onPress()} style={styles.tile}>
+    <Tappable onPress={() => onPress()} style={[styles.tile, isLargeText && styles.fullWidth]}>
       <Icon name={icon} color="accent" />
       <Text variant="caption" style={styles.label}>
         {label}
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  fullWidth: { minWidth: '100%' },
   label: { marginTop: space.xs },
 });

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Stepper } from '@/components/ui/Stepper';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useIsWide } from '@/components/ui/use-is-wide';
 import { LIMITS } from '@/constants/limits';
 import { blockKindColors, colors, radius, space, TOUCH_TARGET } from '@/constants/theme';
@@ -34,9 +35,10 @@ export const BlockRow = memo(function BlockRow({
 }: Props): ReactNode {
   const drag = useReorderableDrag();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const title = blockTitle(block);
   return (
-    <View testID="block" style={styles.row}>
+    <View testID="block" style={[styles.row, isLargeText && styles.stackedRow]}>
       <View style={[styles.stripe, { backgroundColor: blockKindColors[block.kind] }]} />
       {/* Hidden from the keyboard and screen readers, which move a block from its sheet. */}
       <Pressable
@@ -48,7 +50,7 @@ export const BlockRow = memo(function BlockRow({
       >
         <Icon name="menu" size={16} color="textFaint" />
       </Pressable>
-      <Tappable onPress={() => onOpen(block.id)} style={styles.main}>
+      <Tappable onPress={() => onOpen(block.id)} style={[styles.main, isLargeText && styles.stackedMain]}>
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {title}
@@ -106,5 +108,8 @@ const styles = StyleSheet.create({
     marginRight: -space.sm,
     paddingVertical: space.xs,
   },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // `minWidth` wraps the stepper onto a line of its own.
+  stackedMain: { minWidth: '75%', marginRight: space.sm },
   words: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { blockKindColors, INPUT_HEIGHT, radius, space } from '@/constants/theme';
 import type { Block } from '@/types/plan';
 import { blockTitle } from '@/utils/plan/blocks';
@@ -15,10 +16,11 @@ interface Props {
 
 /** A compact row for a `ListGroup`. */
 export function BlockLine({ block, detail, children }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="snug" style={styles.row}>
+    <Row wrap={isLargeText} gap="snug" style={styles.row}>
       <View style={[styles.stripe, { backgroundColor: blockKindColors[block.kind] }]} />
-      <Column fill gap="none">
+      <Column fill gap="none" style={isLargeText && styles.fullLine}>
         <Text variant="strong" numberOfLines={2}>
           {blockTitle(block)}
         </Text>
@@ -30,6 +32,13 @@ export function BlockLine({ block, detail, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: INPUT_HEIGHT, paddingLeft: space.md, paddingRight: space.sm, paddingVertical: space.xs },
+  fullLine: { minWidth: '85%' },
+  row: {
+    justifyContent: 'flex-end',
+    minHeight: INPUT_HEIGHT,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+  },
   stripe: { width: space.xs, height: space.lg, borderRadius: radius.pill },
 });

@@ -41,8 +41,12 @@ export function RunControls({
         onPress={onPauseOrResume}
       />
       <Tappable aria-label={`+${EXTRA_MINUTES} minutes`} onPress={onExtend} style={styles.disc}>
-        <Text variant="title">+{EXTRA_MINUTES}</Text>
-        <Text variant="caption">min</Text>
+        <Text variant="title" maxFontSizeMultiplier={1.3}>
+          +{EXTRA_MINUTES}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          min
+        </Text>
       </Tappable>
       <Tappable aria-label="Skip" onPress={onSkip} style={styles.disc}>
         <Icon name="skip-forward" size={22} />

@@ -77,7 +77,14 @@ export function MonthCard({
       </Row>
       <Row gap="none" aria-hidden testID="weekdays">
         {weeks[0]!.map((date, column) => (
-          <Text key={column} variant="caption" centered numberOfLines={1} style={styles.fill}>
+          <Text
+            key={column}
+            variant="caption"
+            centered
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.fill}
+          >
             {formatShortWeekday(date)}
           </Text>
         ))}

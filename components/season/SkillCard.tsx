@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { space } from '@/constants/theme';
 import { joinFacts } from '@/utils/format';
 import type { TrackedSkill } from '@/utils/season/skills';
@@ -19,6 +20,8 @@ interface Props {
 }
 
 export function SkillCard({ skill: { name, latest, history }, onOpen, children }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
+  const trendLine = <TrendLine history={history} {...TREND_SIZE} />;
   return (
     <Card>
       <Row style={styles.header}>
@@ -28,9 +31,10 @@ export function SkillCard({ skill: { name, latest, history }, onOpen, children }
           </Text>
           <Text variant="small">{joinFacts(`${latest.rating} of 5`, formatShortDate(latest.date))}</Text>
         </Column>
-        <TrendLine history={history} {...TREND_SIZE} />
+        {!isLargeText && trendLine}
         <IconButton label={`History of ${name}`} icon="chevron-right" variant="quiet" onPress={onOpen} />
       </Row>
+      {isLargeText && trendLine}
       {children}
     </Card>
   );

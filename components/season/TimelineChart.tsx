@@ -41,7 +41,13 @@ function PhaseBar({ phase, season, color }: { phase: Phase; season: DateRange; c
             : [styles.fromEnd, { width: percent(to) }]
         }
       >
-        <Text variant="small" color="text" numberOfLines={1} style={styles.phaseName}>
+        <Text
+          variant="small"
+          color="text"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.phaseName}
+        >
           {phase.name}
         </Text>
       </View>
@@ -68,7 +74,7 @@ export function TimelineChart({ season, phases, competitionDates, today }: Props
         {ticks.map((month, index) => (
           <View key={month} style={[styles.upright, styles.tick, at(month, 0)]}>
             {roomAfter(index) > TICK_ROOM && (
-              <Text variant="caption" numberOfLines={1}>
+              <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {formatTick(month)}
               </Text>
             )}

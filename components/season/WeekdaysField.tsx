@@ -35,7 +35,7 @@ export function WeekdaysField({
               }}
               style={[styles.day, isChosen && styles.chosen]}
             >
-              <Text variant="small" color={isChosen ? 'accent' : 'text'}>
+              <Text variant="small" color={isChosen ? 'accent' : 'text'} maxFontSizeMultiplier={1.5}>
                 {formatShortWeekday(date)}
               </Text>
             </Tappable>

@@ -34,7 +34,7 @@ export function HeadcountFigures({ counts }: { counts: Headcount }): ReactNode {
             <Text variant="figure" color={ink} centered style={styles.figure}>
               {counts[state]}
             </Text>
-            <Text variant="caption" centered>
+            <Text variant="caption" centered maxFontSizeMultiplier={1.3}>
               {label}
             </Text>
           </Column>

@@ -7,7 +7,7 @@ import { space, TOUCH_TARGET } from '@/constants/theme';
 /** The heading of a long list. It is as tall with its quiet button as without, so the rows never jump. */
 export function ListHeading({ title, children }: { title: string; children?: ReactNode }): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row wrap style={styles.row}>
       <Text variant="heading" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
@@ -17,6 +17,6 @@ export function ListHeading({ title, children }: { title: string; children?: Rea
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, marginBottom: -space.sm },
-  title: { flex: 1 },
+  row: { alignContent: 'center', minHeight: TOUCH_TARGET, marginBottom: -space.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

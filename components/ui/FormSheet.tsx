@@ -31,7 +31,7 @@ export function FormSheet<Values>({
   children,
 }: Props<Values>): ReactNode {
   const footer = (
-    <Row gap="snug">
+    <Row wrap gap="snug">
       {onDelete && (
         <Button label="Delete" icon="trash-2" variant="danger" onPress={() => onDelete() && onClose()} />
       )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, IconTile } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, radius, space } from '@/constants/theme';
 
 interface RowProps {
@@ -29,11 +30,13 @@ export function ListRow({
   danger,
   standalone,
 }: RowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const mainStyle = [styles.main, !isLargeText && styles.fill];
   const content = (
     <>
       {icon ? <IconTile name={icon} color={danger ? 'bad' : 'accent'} /> : leading}
       <View style={styles.words}>
-        <Text variant="strong" color={danger ? 'bad' : 'text'} numberOfLines={2}>
+        <Text variant="strong" color={danger ? 'bad' : 'text'} numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -45,16 +48,18 @@ export function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, standalone && styles.standalone]}>
+    <View style={[!isLargeText && styles.row, standalone && styles.standalone]}>
       {onPress ? (
-        <Tappable onPress={() => onPress()} style={styles.main}>
+        <Tappable onPress={() => onPress()} style={mainStyle}>
           {content}
           {trailing === undefined && <Icon name="chevron-right" color="textFaint" />}
         </Tappable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing ? (
+        <View style={[styles.trailing, isLargeText && styles.stackedTrailing]}>{trailing}</View>
+      ) : null}
     </View>
   );
 }
@@ -79,8 +84,8 @@ const styles = StyleSheet.create({
   divided: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.raised },
   row: { flexDirection: 'row', alignItems: 'center' },
   standalone: { backgroundColor: colors.card, borderRadius: radius.row },
+  fill: { flex: 1 },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.snug,
@@ -90,4 +95,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: space.snug },
+  stackedTrailing: { alignSelf: 'flex-end', paddingBottom: space.snug },
 });

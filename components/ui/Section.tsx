@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 
 interface Props {
   title: string;
@@ -10,15 +12,18 @@ interface Props {
 }
 
 export function Section({ title, action, children }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Column gap={action ? 'xs' : 'snug'}>
-      <Row>
-        <Column fill>
-          <Text variant="heading">{title}</Text>
-        </Column>
+      <Row wrap={isLargeText}>
+        <Text variant="heading" style={styles.title}>
+          {title}
+        </Text>
         {action}
       </Row>
       <Column gap="snug">{children}</Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 } });

@@ -17,11 +17,20 @@ const HEADING_LEVELS: Partial<Record<keyof typeof variants, number>> = {
   heading: 2,
 };
 
+/** Display sizes scale less than body text, as the system's own titles do, so that a word still fits a line. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof variants, number>> = {
+  page: 1.1,
+  sheet: 1.3,
+  section: 1.6,
+  figure: 1.6,
+};
+
 export function Text({ variant = 'body', color, centered, style, ...props }: Props): ReactNode {
   const level = HEADING_LEVELS[variant];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[variants[variant], color && { color: colors[color] }, centered && styles.centered, style]}
       {...props}
     />

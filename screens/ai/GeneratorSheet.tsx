@@ -94,7 +94,7 @@ export function GeneratorSheet({ seed, intoPlanId, onClose, ...initial }: Props)
 
   if (draft) {
     const decision = (
-      <Row gap="snug">
+      <Row wrap gap="snug">
         <Button label="Discard" onPress={drafting.reset} />
         {source === 'library' && (
           <IconButton label="Build again" icon="shuffle" onPress={() => make(source)} />
@@ -124,7 +124,7 @@ export function GeneratorSheet({ seed, intoPlanId, onClose, ...initial }: Props)
         ) : (
           <AllowanceNote {...allowance} />
         )}
-        <Row gap="snug">
+        <Row wrap gap="snug">
           {failure && (
             <Button fill label="Build from library" disabled={isInvalid} onPress={() => make('library')} />
           )}

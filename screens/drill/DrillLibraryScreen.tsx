@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Button, IconButton } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/Screen';
+import { useIsShort } from '@/components/ui/use-is-short';
 import { useIsWide } from '@/components/ui/use-is-wide';
 import { openDrill, openNewDrill, useDrillActions } from '@/hooks/drill/use-drill-actions';
 import { useCoach, useRecord } from '@/hooks/use-records';
@@ -16,6 +17,8 @@ export function DrillLibraryScreen(): ReactNode {
   const { sport } = useCoach();
   const { create } = useDrillActions();
   const isWide = useIsWide();
+  const isShort = useIsShort();
+  const isButtonInHeader = isWide || isShort;
   const [starter, setStarter] = useState<StarterDrill | null>(null);
   const [menuDrillId, setMenuDrillId] = useState<string | null>(null);
   const [newestId, setNewestId] = useState<string | null>(null);
@@ -36,8 +39,8 @@ export function DrillLibraryScreen(): ReactNode {
       title="Drill Library"
       subtitle={<SyncMark />}
       parent="/"
-      actions={isWide && add}
-      footer={!isWide && add}
+      actions={isButtonInHeader && add}
+      footer={!isButtonInHeader && add}
     >
       <DrillBrowser
         // Browsing starts afresh, so that the coach comes back to the drill they have just drawn.

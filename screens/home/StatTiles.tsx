@@ -46,7 +46,7 @@ export function StatTiles({ agenda: { week, competition }, today, onCreateSeason
   return (
     <Column gap="snug">
       {season && (
-        <Row gap="snug">
+        <Row wrap gap="snug">
           <StatTile
             icon="award"
             label="Next competition"
@@ -67,7 +67,7 @@ export function StatTiles({ agenda: { week, competition }, today, onCreateSeason
           />
         </Row>
       )}
-      <Row gap="snug">
+      <Row wrap gap="snug">
         <StatTile
           icon="calendar"
           label="Next 7 days"

@@ -10,6 +10,8 @@ import { StackScreen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Banner } from '@/components/ui/Status';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useIsShort } from '@/components/ui/use-is-short';
 import { useIsWide } from '@/components/ui/use-is-wide';
 import { space } from '@/constants/theme';
 import { maySignal } from '@/hooks/practice/may-signal';
@@ -44,6 +46,9 @@ interface Props {
 export function LiveRun({ plan, run, store, actions }: Props): ReactNode {
   useStayAwake();
   const isWide = useIsWide();
+  const isShort = useIsShort();
+  const isLargeText = useIsLargeText();
+  const isUpNextPinned = !isShort && !isLargeText;
   const insets = useSafeAreaInsets();
   const height = useWindowDimensions().height - insets.top - insets.bottom;
   const drills = useTable('drills');
@@ -91,15 +96,16 @@ export function LiveRun({ plan, run, store, actions }: Props): ReactNode {
       />
     </>
   );
+  const upNext = next && (
+    <UpNext
+      block={next}
+      equipment={equipmentFor([next], drills)}
+      onPress={() => setOpen({ blockId: next.id })}
+    />
+  );
   const controls = (
     <>
-      {next && (
-        <UpNext
-          block={next}
-          equipment={equipmentFor([next], drills)}
-          onPress={() => setOpen({ blockId: next.id })}
-        />
-      )}
+      {isUpNextPinned && upNext}
       <RunControls
         isPaused={run.isPaused}
         canGoBack={run.index > 0}
@@ -148,6 +154,7 @@ export function LiveRun({ plan, run, store, actions }: Props): ReactNode {
             lineup={lineup}
             diagramHeight={diagramHeight}
           />
+          {!isUpNextPinned && upNext}
         </ScrollView>
       </View>
       {open === 'refit' && <RefitSheet planId={plan.id} onClose={close} />}

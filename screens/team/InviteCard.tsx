@@ -45,7 +45,14 @@ export function InviteCard({ group }: { group: CoachGroup }): ReactNode {
         <Text variant="heading" centered>
           Invite code
         </Text>
-        <Text testID="invite-code" variant="figure" selectable centered style={styles.code}>
+        <Text
+          testID="invite-code"
+          variant="figure"
+          selectable
+          centered
+          maxFontSizeMultiplier={1.3}
+          style={styles.code}
+        >
           {code}
         </Text>
         <Text variant="small" centered>

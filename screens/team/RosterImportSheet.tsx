@@ -115,7 +115,7 @@ export function RosterImportSheet({
   const footer = (
     <>
       {problem}
-      <Row gap="snug">
+      <Row wrap gap="snug">
         <Button label="Back" icon="arrow-left" onPress={goBack} />
         <Button
           fill
