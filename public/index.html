@@ -36,6 +36,10 @@
         outline: 2px solid #fff;
         outline-offset: -2px;
       }
+      /* A black inner ring keeps the white outline visible on a gold control. */
+      :is(button, [role='radio'], [role='checkbox']):focus-visible {
+        box-shadow: inset 0 0 0 4px #000;
+      }
       select {
         appearance: none;
         font-family: inherit;

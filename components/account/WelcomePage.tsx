@@ -27,7 +27,7 @@ export function WelcomePage({ title, message, children }: Props): ReactNode {
   return (
     <LinearGradient colors={[colors.page, colors.night]} style={styles.page}>
       {CIRCLES.map((place) => (
-        <View key={place.width} style={[styles.circle, place]} />
+        <View key={place.width} aria-hidden style={[styles.circle, place]} />
       ))}
       <KeyboardAvoidingView role="main" behavior="padding" style={[styles.page, { paddingTop: top }]}>
         <ScrollView
