@@ -46,6 +46,7 @@ async function switchTo(identity: Identity | null): Promise<void> {
   const workspace = await openWorkspace(uid, deviceStore, connectServer(uid), joinTabs(uid));
   currentAccount.setState({ status: 'signedIn', email, workspace }, true);
   void NetInfo.fetch().then(({ isConnected }) => isConnected === false && workspace.hintConnection(false));
+  await workspace.loaded;
 }
 
 const inTurn = oneAtATime();

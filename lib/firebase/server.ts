@@ -32,7 +32,8 @@ async function loadFirestore(failures: number = 0): Promise<typeof firestore> {
 }
 
 export function connectServer(uid: string): Server {
-  const loading = loadFirestore();
+  let firestorePromise: Promise<typeof firestore> | undefined;
+  const getFirestore = (): Promise<typeof firestore> => (firestorePromise ??= loadFirestore());
   let isListening = true;
 
   async function commit(edits: readonly Edit[]): Promise<EditOutcome[]> {
@@ -42,7 +43,7 @@ export function connectServer(uid: string): Server {
       call('commitEdits', { coachId: uid, edits: [...edits] });
     if (needsFunction(uid, edits)) return throughFunction();
     // A failed transaction doesn't say which edit was at fault, or whether only the token was. The function does.
-    return (await loading).commit(uid, edits).catch(throughFunction);
+    return (await getFirestore()).commit(uid, edits).catch(throughFunction);
   }
 
   return {
@@ -59,7 +60,7 @@ export function connectServer(uid: string): Server {
         isListening = false;
         onDisconnect();
       };
-      const started = loading.then(({ listen }) => listen(query, onConfirmed, onUnconfirmed));
+      const started = getFirestore().then(({ listen }) => listen(query, onConfirmed, onUnconfirmed));
       return () => {
         isStopped = true;
         void started.then((stop) => stop());
@@ -67,7 +68,7 @@ export function connectServer(uid: string): Server {
     },
     groupLinks: (groupId) => call('getGroupLinks', { groupId }),
     reconnect() {
-      if (!isListening) void loading.then(({ reconnect }) => reconnect());
+      if (!isListening) void getFirestore().then(({ reconnect }) => reconnect());
     },
   };
 }

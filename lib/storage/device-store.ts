@@ -1,5 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStore, StoreWrite } from '@/lib/storage/key-value-store';
+import { splitIntoChunks } from '@/utils/lists';
+
+/** `multiGet` deduplicates its keys in quadratic time. */
+const MULTI_GET_CHUNK_SIZE = 250;
 
 const hasValue = (entry: StoreWrite): entry is [string, string] => entry[1] !== null;
 
@@ -7,9 +11,17 @@ async function keysUnder(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+async function readEntries(keys: readonly string[]): Promise<StoreWrite[]> {
+  const entries: StoreWrite[] = [];
+  for (const chunk of splitIntoChunks(keys, MULTI_GET_CHUNK_SIZE))
+    entries.push(...(await AsyncStorage.multiGet(chunk)));
+  return entries;
+}
+
 export const deviceStore: KeyValueStore = {
   read: (key) => AsyncStorage.getItem(key),
-  entries: async (prefix) => (await AsyncStorage.multiGet(await keysUnder(prefix))).filter(hasValue),
+  readMany: async (keys) => (await readEntries(keys)).map(([, value]) => value),
+  entries: async (prefix) => (await readEntries(await keysUnder(prefix))).filter(hasValue),
   async write(writes) {
     const kept = writes.filter(hasValue);
     const removed = writes.filter((entry) => !hasValue(entry)).map(([key]) => key);

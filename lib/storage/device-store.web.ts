@@ -1,4 +1,4 @@
-import { createStore, get, promisifyRequest } from 'idb-keyval';
+import { createStore, get, getMany, promisifyRequest } from 'idb-keyval';
 import type { KeyValueStore } from '@/lib/storage/key-value-store';
 
 // IndexedDB, because localStorage is full at about 1,900 plans.
@@ -17,6 +17,7 @@ function change(apply: (store: IDBObjectStore) => void): Promise<void> {
 
 export const deviceStore: KeyValueStore = {
   read: async (key) => (await get<string>(key, withStore)) ?? null,
+  readMany: async (keys) => (await getMany<string>([...keys], withStore)).map((value) => value ?? null),
   entries: (prefix) =>
     withStore('readonly', async (store) => {
       const [keys, values] = await Promise.all([

@@ -4,6 +4,8 @@ export type StoreWrite = readonly [key: string, value: string | null];
 /** Writes land in the order in which they are made. */
 export interface KeyValueStore {
   read(key: string): Promise<string | null>;
+  /** Returns the values in the order of `keys`. */
+  readMany(keys: readonly string[]): Promise<(string | null)[]>;
   entries(prefix: string): Promise<(readonly [key: string, value: string])[]>;
   write(writes: readonly StoreWrite[]): Promise<void>;
   clear(prefix: string): Promise<void>;
@@ -14,6 +16,7 @@ export function within(store: KeyValueStore, name: string): KeyValueStore {
   const scope = `${name}/`;
   return {
     read: (key) => store.read(scope + key),
+    readMany: (keys) => store.readMany(keys.map((key) => scope + key)),
     entries: async (prefix) =>
       (await store.entries(scope + prefix)).map(([key, value]) => [key.slice(scope.length), value]),
     write: (writes) => store.write(writes.map(([key, value]) => [scope + key, value])),

@@ -1,8 +1,14 @@
-import { type KeyValueStore, parseJson, type StoreWrite } from '@/lib/storage/key-value-store';
-import { type AnyRecord, type KindedRecord, type RecordKind, recordKindSchema } from '@/types/records';
+import { FORMAT_VERSION } from '@/constants/limits';
+import type { KeyValueStore, StoreWrite } from '@/lib/storage/key-value-store';
+import { decodeValidated, encodeValidated } from '@/lib/storage/validated-json';
+import type { StartupIndex } from '@/lib/sync/startup-index';
+import type { AnyRecord, KindedRecord, RecordKind } from '@/types/records';
 import { parseStored, recordKey, splitRecordKey } from '@/utils/edits/records';
 
 export const OWN_FEED = 'own';
+
+/** The number of records parsed between yields to the event loop. */
+const LOAD_BATCH_SIZE = 500;
 
 type Feed = Map<string, AnyRecord>;
 
@@ -23,11 +29,21 @@ export class Mirror {
 
   constructor(
     private readonly cache: KeyValueStore,
+    private readonly startupIndex: StartupIndex,
     private readonly onChange: (keys: string[]) => void,
   ) {}
 
-  async load(): Promise<void> {
-    for (const [storageKey, text] of await this.cache.entries('')) this.restore(storageKey, text);
+  async loadStartupRecords(): Promise<void> {
+    await this.loadKeys(await this.startupIndex.readKeys());
+  }
+
+  async loadAllRecords(): Promise<void> {
+    const entries = await this.cache.entries('');
+    for (const [index, [storageKey, text]] of entries.entries()) {
+      this.restore(storageKey, text);
+      if ((index + 1) % LOAD_BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve));
+    }
+    this.startupIndex.writeKeys();
   }
 
   /** Takes over what another tab has stored for these records. */
@@ -37,9 +53,7 @@ export class Mirror {
         (name) => `${name}|${key}`,
       ),
     );
-    await Promise.all(
-      [...new Set(storageKeys)].map(async (key) => this.restore(key, await this.cache.read(key))),
-    );
+    await this.loadKeys([...new Set(storageKeys)]);
   }
 
   get(key: string): AnyRecord | undefined {
@@ -70,7 +84,7 @@ export class Mirror {
     );
     this.publish(
       feedName,
-      newer.map(({ kind, record }) => [recordKey(kind, record.id), JSON.stringify(record)]),
+      newer.map(({ kind, record }) => [recordKey(kind, record.id), encodeValidated(record)]),
     );
   }
 
@@ -94,21 +108,27 @@ export class Mirror {
 
   private keepIfNewer(feedName: string, key: string, record: AnyRecord): boolean {
     const feed = this.feed(feedName);
-    const isNewer = record.rev > (feed.get(key)?.rev ?? -1);
-    if (isNewer) feed.set(key, record);
-    return isNewer;
+    if (record.rev <= (feed.get(key)?.rev ?? -1)) return false;
+    feed.set(key, record);
+    this.startupIndex.updateKey(`${feedName}|${key}`, splitRecordKey(key).kind, record);
+    return true;
+  }
+
+  private async loadKeys(storageKeys: readonly string[]): Promise<void> {
+    const texts = await this.cache.readMany(storageKeys);
+    storageKeys.forEach((storageKey, index) => this.restore(storageKey, texts[index] ?? null));
   }
 
   private restore(storageKey: string, text: string | null): void {
     const [feedName = '', key = ''] = storageKey.split('|');
-    const kind = recordKindSchema.safeParse(splitRecordKey(key).kind).data;
-    const record = kind && parseStored(kind, parseJson(text));
-    if (record) this.keepIfNewer(feedName, key, record);
+    const record = decodeValidated<AnyRecord>(text);
+    if (record?.format === FORMAT_VERSION) this.keepIfNewer(feedName, key, record);
   }
 
   private publish(feedName: string, writes: StoreWrite[]): void {
     if (writes.length === 0) return;
     void this.cache.write(writes.map(([key, text]) => [`${feedName}|${key}`, text]));
+    this.startupIndex.writeKeys();
     this.onChange(writes.map(([key]) => key));
   }
 }

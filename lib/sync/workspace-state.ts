@@ -12,6 +12,8 @@ export interface WorkspaceState {
   readonly starterDrills: readonly StarterDrill[] | undefined;
   /** Choices that stay on this device, such as the season on show. */
   readonly deviceValues: Readonly<Record<string, unknown>>;
+  /** False while `tables` contains only the startup records. */
+  readonly isLoaded: boolean;
   /** Until then, a missing profile may only be one that hasn't arrived. */
   readonly hasServerAnswered: boolean;
   /** False during a first sync, and after the mirror has been evicted or damaged until it is whole again. */
@@ -30,6 +32,7 @@ export const INITIAL_STATE: WorkspaceState = {
   courses: undefined,
   starterDrills: undefined,
   deviceValues: {},
+  isLoaded: false,
   hasServerAnswered: false,
   hasEveryRecord: false,
   isOnline: true,

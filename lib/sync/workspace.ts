@@ -6,9 +6,10 @@ import { startFeeds } from '@/lib/sync/feeds';
 import { GroupFeeds } from '@/lib/sync/group-feeds';
 import { Mirror } from '@/lib/sync/mirror';
 import { Outbox } from '@/lib/sync/outbox';
-import type { Server, ServerQuery, Tabs } from '@/lib/sync/ports';
+import type { Server, ServerQuery, Stop, Tabs } from '@/lib/sync/ports';
 import { createSavedQueries, type SavedQuery } from '@/lib/sync/saved-queries';
 import { Sender } from '@/lib/sync/sender';
+import { StartupIndex } from '@/lib/sync/startup-index';
 import { hasArrived, keysTouched, refreshTables } from '@/lib/sync/tables';
 import { INITIAL_STATE, type WorkspaceState } from '@/lib/sync/workspace-state';
 import type { RecordChange, Refusal } from '@/types/edit';
@@ -16,10 +17,17 @@ import type { QueuedEdit } from '@/types/outbox';
 import type { AnyRecord } from '@/types/records';
 import { tryChanges } from '@/utils/edits/try-changes';
 
+const NOT_LOADED_REFUSAL: Refusal = {
+  reason: 'invalid',
+  message: 'Your plans are still opening. Try again in a moment.',
+};
+
 /** One coach's data on this device: the mirror with their unsent edits on top. */
 export interface Workspace {
   readonly uid: string;
   readonly state: StoreApi<WorkspaceState>;
+  /** Resolves when the full mirror is in memory and sync has started. Await it before `close`. */
+  readonly loaded: Promise<void>;
   /** Shows the edit at once, stores it and sends it. Its owner is that of the records it changes. */
   save(changes: RecordChange[], ownerId?: string): Refusal | null;
   /** Resolves to whether the server has answered every edit made so far. */
@@ -36,6 +44,7 @@ export interface Workspace {
   discardMirror(): Promise<void>;
 }
 
+/** Resolves as soon as Home can render, which is usually before `loaded`. */
 export async function openWorkspace(
   uid: string,
   device: KeyValueStore,
@@ -46,7 +55,7 @@ export async function openWorkspace(
   const { cache, kept, discardCache } = openCoachStorage(device, uid);
   const deviceValues = within(kept, 'device');
   const savedQuery = createSavedQueries(server, within(cache, 'queries'));
-  const mirror = new Mirror(within(cache, 'records'), (keys) => {
+  const mirror = new Mirror(within(cache, 'records'), new StartupIndex(cache), (keys) => {
     show(keys);
     dropArrived();
   });
@@ -59,6 +68,7 @@ export async function openWorkspace(
   });
   const groupFeeds = new GroupFeeds(server, mirror);
   const sender = new Sender({ outbox, server, tabs, catchUpWithTabs, onReach });
+  const stops: Stop[] = [() => sender.stop()];
 
   function show(keys: readonly string[]): void {
     state.setState(({ tables, refused }) => ({
@@ -91,39 +101,42 @@ export async function openWorkspace(
     void sender.sendNow();
   }
 
+  async function finishLoading(): Promise<void> {
+    await mirror.loadAllRecords();
+    show(mirror.keys());
+    const publish = state.setState;
+    stops.push(
+      ...(await startFeeds({ uid, server, cache, mirror, groupFeeds, savedQuery, publish, onReach })),
+      // Sending here covers an announcing tab that is closed before it sends.
+      tabs.onAnnouncement(
+        () => void catchUpWithTabs().then(() => outbox.unsent().length > 0 && sender.sendSoon()),
+      ),
+    );
+    state.setState({ isLoaded: true });
+    void sender.sendNow();
+  }
+
   // The outbox is read first: an edit that another tab drops meanwhile is then in the mirror.
   await outbox.reload();
-  const [storedValues] = await Promise.all([deviceValues.entries(''), mirror.load()]);
+  const [storedValues] = await Promise.all([deviceValues.entries(''), mirror.loadStartupRecords()]);
   state.setState({
     deviceValues: Object.fromEntries(storedValues.map(([key, text]) => [key, parseJson(text)])),
   });
   show([...mirror.keys(), ...keysTouched(outbox.entries)]);
 
-  const stops = [
-    ...(await startFeeds({
-      uid,
-      server,
-      cache,
-      mirror,
-      groupFeeds,
-      savedQuery,
-      publish: state.setState,
-      onReach,
-    })),
-    // Sending too covers a tab that is closed before it gets to.
-    tabs.onAnnouncement(
-      () => void catchUpWithTabs().then(() => outbox.unsent().length > 0 && sender.sendSoon()),
-    ),
-    () => sender.stop(),
-  ];
-  void sender.sendNow();
+  const loaded = finishLoading();
+  const hasStartupRecords = state.getState().tables.coaches.has(uid);
+  if (!hasStartupRecords) await loaded;
 
   return {
     uid,
     state,
+    loaded,
     save(changes, namedOwnerId) {
       if (changes.length === 0) return null;
-      const { tables } = state.getState();
+      const { tables, isLoaded } = state.getState();
+      // An edit that is derived from partial tables could overwrite a record that isn't loaded yet.
+      if (!isLoaded) return NOT_LOADED_REFUSAL;
       const ownerId =
         namedOwnerId ?? changes.map(({ kind, id }) => tables[kind].get(id)).find(Boolean)?.ownerId ?? uid;
       const outcome = tryChanges(tables, changes, { ownerId, updatedBy: uid, updatedAt: Date.now() });

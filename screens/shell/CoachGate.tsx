@@ -7,6 +7,7 @@ import { useIsOnline, useWorkspace, useWorkspaceState } from '@/hooks/use-worksp
 import { OnboardingScreen } from '@/screens/account/OnboardingScreen';
 import { ProfileUnreachable } from '@/screens/account/ProfileUnreachable';
 import { useEditorModule } from '@/screens/shell/LazyEditor';
+import { LoadGate } from '@/screens/shell/LoadGate';
 import { STACK_OPTIONS } from '@/screens/shell/stack-options';
 
 function ProfileGate(): ReactNode {
@@ -15,7 +16,13 @@ function ProfileGate(): ReactNode {
   useMarkQueue();
   // Preloads the editors after the first render, so that opening one doesn't wait.
   useEditorModule();
-  return hasProfile ? <Stack screenOptions={STACK_OPTIONS} /> : <WithoutProfile />;
+  if (!hasProfile) return <WithoutProfile />;
+  return (
+    <Stack
+      screenOptions={STACK_OPTIONS}
+      screenLayout={({ route, children }) => <LoadGate routeName={route.name}>{children}</LoadGate>}
+    />
+  );
 }
 
 function WithoutProfile(): ReactNode {

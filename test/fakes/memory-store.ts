@@ -6,6 +6,7 @@ export function memoryStore(initial = {}) {
     data,
     capacity: Infinity,
     read: async (key) => data.get(key) ?? null,
+    readMany: async (keys) => keys.map((key) => data.get(key) ?? null),
     entries: async (prefix) => [...data].filter(([key]) => key.startsWith(prefix)),
     async write(writes) {
       const size = sizeOf(new Map([...data, ...writes]));

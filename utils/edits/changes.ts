@@ -3,7 +3,8 @@ import { LIMITS } from '@/constants/limits';
 import type { FieldChange, RecordChange } from '@/types/edit';
 import { CASCADING_KINDS, type CascadingKind, type FieldsOf, type RecordKind } from '@/types/records';
 
-/** If the record exists, it keeps its values and gains only the items and ids that it lacks. */
+/** If the record exists, it keeps its values and gains only the items and ids that it lacks. */ import { splitIntoChunks } from '@/utils/lists';
+
 export function createRecord<Kind extends RecordKind>(
   kind: Kind,
   id: string,
@@ -62,10 +63,7 @@ export function cascades(change: RecordChange): change is RecordChange & { kind:
 
 /** Splits independent changes into as many edits as they need. */
 export function inEdits(changes: readonly RecordChange[]): RecordChange[][] {
-  const size = LIMITS.recordsPerEdit;
-  return Array.from({ length: Math.ceil(changes.length / size) }, (_, index) =>
-    changes.slice(index * size, (index + 1) * size),
-  );
+  return splitIntoChunks(changes, LIMITS.recordsPerEdit);
 }
 
 /** The server copies a coach's name to their groups. */

@@ -47,6 +47,7 @@ export async function newDevice(server, uid) {
         server.connect(uid, device.network),
         joinTabs(uid),
       );
+      await device.workspace.loaded;
     },
   };
   await device.restart();
