@@ -2,9 +2,9 @@ import isEqual from 'fast-deep-equal';
 import { LIMITS } from '@/constants/limits';
 import type { FieldChange, RecordChange } from '@/types/edit';
 import { CASCADING_KINDS, type CascadingKind, type FieldsOf, type RecordKind } from '@/types/records';
+import { splitIntoChunks } from '@/utils/lists';
 
-/** If the record exists, it keeps its values and gains only the items and ids that it lacks. */ import { splitIntoChunks } from '@/utils/lists';
-
+/** If the record exists, it keeps its values and gains only the items and ids that it lacks. */
 export function createRecord<Kind extends RecordKind>(
   kind: Kind,
   id: string,
