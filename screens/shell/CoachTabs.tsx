@@ -3,12 +3,17 @@ import type { ReactNode } from 'react';
 import { FocusedScene } from '@/components/shell/FocusedScene';
 import { TabBar } from '@/components/shell/TabBar';
 import { useIsWide } from '@/components/ui/use-is-wide';
+import { LoadGate } from '@/screens/shell/LoadGate';
 
 export function CoachTabs(): ReactNode {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <FocusedScene>{children}</FocusedScene>}
+      screenLayout={({ route, children }) => (
+        <FocusedScene>
+          <LoadGate routeName={route.name}>{children}</LoadGate>
+        </FocusedScene>
+      )}
       screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
     />
   );
