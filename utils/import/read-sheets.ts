@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import readXlsxFile, { type CellValue } from 'read-excel-file/universal';
+import { decompressWorkbook } from '@/utils/import/decompress-workbook';
 import { assertFileSize, ImportError, isText, textOf } from '@/utils/import/source';
 import { findHeader, HEADER_SEARCH_ROWS, type HeaderScore, mostly } from '@/utils/import/table';
 import type { ImportSource, Sheet, TableRow } from '@/utils/import/types';
@@ -86,9 +87,13 @@ function workbookCell(value: CellValue | null): string {
   return time === '00:00' ? date : `${date} ${time}`;
 }
 
+async function parseWorkbook(bytes: Uint8Array): Promise<{ sheet: string; data: (CellValue | null)[][] }[]> {
+  return readXlsxFile(decompressWorkbook(bytes));
+}
+
 async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   assertFileSize(bytes.length);
-  const sheets = await readXlsxFile(bytes).catch(() => {
+  const sheets = await parseWorkbook(bytes).catch(() => {
     throw new ImportError(
       "This workbook can't be opened: it is damaged, has a password or is too large for this device. Save the sheet as “CSV UTF-8” and import that.",
     );
