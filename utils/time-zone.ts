@@ -3,12 +3,38 @@ import { asUtcDate } from '@/utils/wall-clock';
 const DAY_MS = 86_400_000;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** Names that browsers and calendar files use but Hermes rejects on some phones, each with its IANA equivalent. */
+const ZONE_ALIASES = new Map([
+  ['America/Buenos_Aires', 'America/Argentina/Buenos_Aires'],
+  ['America/Cordoba', 'America/Argentina/Cordoba'],
+  ['America/Indianapolis', 'America/Indiana/Indianapolis'],
+  ['America/Louisville', 'America/Kentucky/Louisville'],
+  ['America/Mendoza', 'America/Argentina/Mendoza'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['Asia/Saigon', 'Asia/Ho_Chi_Minh'],
+  ['Canada/Atlantic', 'America/Halifax'],
+  ['Canada/Central', 'America/Winnipeg'],
+  ['Canada/Eastern', 'America/Toronto'],
+  ['Canada/Mountain', 'America/Edmonton'],
+  ['Canada/Pacific', 'America/Vancouver'],
+  ['Etc/GMT', 'UTC'],
+  ['Etc/UTC', 'UTC'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['US/Alaska', 'America/Anchorage'],
+  ['US/Arizona', 'America/Phoenix'],
+  ['US/Central', 'America/Chicago'],
+  ['US/Eastern', 'America/New_York'],
+  ['US/Hawaii', 'Pacific/Honolulu'],
+  ['US/Mountain', 'America/Denver'],
+  ['US/Pacific', 'America/Los_Angeles'],
+]);
+
 /** Plain numeric fields only: Hermes lacks the `longOffset` zone name that zone libraries rely on. */
 function formatterFor(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formatters.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: ZONE_ALIASES.get(timeZone) ?? timeZone,
       hour12: false,
       year: 'numeric',
       month: '2-digit',

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { instantOf, wallClockAt } from '@/utils/time-zone';
 
 it.each([
@@ -9,6 +9,22 @@ it.each([
   ['the first of a repeated time', '2027-04-04T02:30', 'Pacific/Auckland', '2027-04-03T13:30Z'],
 ])('finds the instant of %s', (_, wallClock, zone, instant) => {
   expect(instantOf(wallClock, zone)).toBe(Date.parse(instant));
+});
+
+it.each([
+  ['US/Eastern', '2027-07-01T08:00'],
+  ['America/Indianapolis', '2027-07-01T08:00'],
+  ['Asia/Kolkata', '2027-07-01T17:30'],
+  ['Etc/UTC', '2027-07-01T12:00'],
+])('converts to %s on an engine that rejects that name', (zone, expected) => {
+  const { DateTimeFormat } = Intl;
+  const constructor = vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function (locale, options) {
+    if (options.timeZone === zone) throw new RangeError('Incorrect timeZone information provided');
+    return new DateTimeFormat(locale, options);
+  });
+  onTestFinished(() => constructor.mockRestore());
+
+  expect(wallClockAt(Date.parse('2027-07-01T12:00Z'), zone)).toBe(expected);
 });
 
 it('returns to the same wall-clock time', () => {
