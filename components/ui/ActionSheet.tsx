@@ -8,8 +8,13 @@ interface Action {
   readonly detail?: string;
   readonly icon: IconName;
   readonly danger?: boolean;
+  /** For an action that opens the share sheet or another system dialog. */
+  readonly opensSystemDialog?: boolean;
   readonly onPress: () => void;
 }
+
+/** iOS would present the dialog from the closing menu, then dismiss the dialog and leave the menu's empty modal. */
+const SYSTEM_DIALOG_DELAY_MS = 250;
 
 interface Props {
   title: string;
@@ -25,7 +30,7 @@ export function ActionSheet({ title, actions, onClose }: Props): ReactNode {
       <ListGroup>
         {actions
           .filter((action) => action !== false)
-          .map(({ label, detail, icon, danger, onPress }) => (
+          .map(({ label, detail, icon, danger, opensSystemDialog, onPress }) => (
             <ListRow
               key={label}
               title={label}
@@ -35,7 +40,8 @@ export function ActionSheet({ title, actions, onClose }: Props): ReactNode {
               trailing={null}
               onPress={() => {
                 onClose();
-                onPress();
+                if (opensSystemDialog) setTimeout(onPress, SYSTEM_DIALOG_DELAY_MS);
+                else onPress();
               }}
             />
           ))}

@@ -1,19 +1,20 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   type StyleProp,
   StyleSheet,
   View,
   type ViewStyle,
 } from 'react-native';
+import { ModalLayer } from '@/components/ui/ModalLayer';
 import { Notices } from '@/components/ui/Notices';
 import { colors } from '@/constants/theme';
 
 interface Props {
   label: string;
-  /** A tap outside, Escape, or Android's back button. */
+  /** A tap outside, Escape, VoiceOver's escape gesture, or Android's back button. */
   onDismiss: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -21,17 +22,13 @@ interface Props {
 
 /** The dimmed layer under a sheet or dialog, which holds focus and makes way for the keyboard. */
 export function Overlay({ label, onDismiss, style, children }: Props): ReactNode {
+  // A modal would otherwise cover a screen that is pushed over its own, such as by a deep link.
+  if (!useIsFocused()) return null;
   return (
-    <Modal
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onDismiss}
-    >
+    <ModalLayer label={label} onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.stage, style]}>
+        {/* If this view were flattened, the negative zIndex would put the Pressable behind the scrim. */}
+        <View collapsable={false} onAccessibilityEscape={onDismiss} style={[styles.stage, style]}>
           {children}
           <Pressable
             aria-hidden
@@ -42,7 +39,7 @@ export function Overlay({ label, onDismiss, style, children }: Props): ReactNode
         </View>
       </KeyboardAvoidingView>
       <Notices />
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -13,55 +13,91 @@ interface Props<Value> extends FieldProps<Value> {
   hideLabel?: boolean;
 }
 
-/** The platform's own picker. A value that isn't among the options shows as the first. */
-export function Select<Value>({ value, onChange, options, ...frame }: Props<Value>): ReactNode {
-  const [isWheelOpen, setIsWheelOpen] = useState(false);
-  const chosen = Math.max(
-    0,
-    options.findIndex((option) => option.value === value),
-  );
-  const picker = (
+interface PickerProps {
+  label: string;
+  options: readonly Option<unknown>[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+function OptionPicker({ label, options, selectedIndex, onSelect }: PickerProps): ReactNode {
+  return (
     <Picker
-      aria-label={frame.label}
-      selectedValue={String(chosen)}
-      onValueChange={(index) => onChange(options[Number(index)]!.value)}
+      aria-label={label}
+      // The native pickers drop aria-label, and TalkBack reads this instead of the selected item.
+      accessibilityLabel={`${label}: ${options[selectedIndex]?.label ?? ''}`}
+      selectedValue={String(selectedIndex)}
+      onValueChange={(index) => onSelect(Number(index))}
       dropdownIconColor={colors.card}
       style={[inputStyles.text, styles.picker]}
       itemStyle={inputStyles.text}
     >
-      {options.map(({ label }, index) => (
-        <Picker.Item key={index} label={label} value={String(index)} />
+      {options.map((option, index) => (
+        <Picker.Item key={index} label={option.label} value={String(index)} />
       ))}
     </Picker>
   );
+}
+
+/** The wheel emits every row that it stops on, so `onSelect` is deferred until the sheet closes. */
+function WheelSheet({
+  selectedIndex,
+  onSelect,
+  onClose,
+  ...picker
+}: PickerProps & { onClose: () => void }): ReactNode {
+  const [pendingIndex, setPendingIndex] = useState<number | null>(null);
+
+  function commitSelection(): void {
+    onClose();
+    if (pendingIndex !== null && pendingIndex !== selectedIndex) onSelect(pendingIndex);
+  }
+
+  return (
+    <Sheet
+      title={picker.label}
+      onClose={commitSelection}
+      footer={<Button label="Done" variant="primary" onPress={commitSelection} />}
+    >
+      <OptionPicker {...picker} selectedIndex={pendingIndex ?? selectedIndex} onSelect={setPendingIndex} />
+    </Sheet>
+  );
+}
+
+/** The platform's own picker. A value that isn't among the options shows as the first. */
+export function Select<Value>({ value, onChange, options, ...frame }: Props<Value>): ReactNode {
+  const [isWheelOpen, setIsWheelOpen] = useState(false);
+  const selectedIndex = Math.max(
+    0,
+    options.findIndex((option) => option.value === value),
+  );
+
+  function selectOption(index: number): void {
+    // A sync can shorten `options` while the wheel is open.
+    const option = options[index];
+    if (option) onChange(option.value);
+  }
+
+  const picker = { label: frame.label, options, selectedIndex, onSelect: selectOption };
 
   // On iOS the picker is a tall wheel, so it opens in a sheet.
   if (Platform.OS === 'ios') {
-    const close = (): void => setIsWheelOpen(false);
     return (
       <Field {...frame}>
         <FieldButton
           label={frame.label}
-          text={options[chosen]?.label ?? ''}
+          text={options[selectedIndex]?.label ?? ''}
           icon="chevron-down"
           onPress={() => setIsWheelOpen(true)}
         />
-        {isWheelOpen && (
-          <Sheet
-            title={frame.label}
-            onClose={close}
-            footer={<Button label="Done" variant="primary" onPress={close} />}
-          >
-            {picker}
-          </Sheet>
-        )}
+        {isWheelOpen && <WheelSheet {...picker} onClose={() => setIsWheelOpen(false)} />}
       </Field>
     );
   }
   return (
     <Field {...frame}>
       <View style={[inputStyles.box, styles.box, Boolean(frame.error) && inputStyles.invalid]}>
-        {picker}
+        <OptionPicker {...picker} />
         <View style={styles.arrow}>
           <Icon name="chevron-down" size={18} color="textSoft" />
         </View>

@@ -39,6 +39,7 @@ export function SeasonMenu({ season, isOwner }: SeasonViewProps): ReactNode {
             {
               label: 'Export calendar (.ics)',
               icon: 'download',
+              opensSystemDialog: true,
               onPress: () => void exportSeason(season, readTables()),
             },
             isOwner && {

@@ -1,30 +1,32 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { Dimensions, Modal } from 'react-native';
+import { Dimensions } from 'react-native';
 import { callClient } from '@/hooks/use-call';
 import { currentAccount } from '@/lib/account/current-account';
 import { recordPath } from '@/utils/edits/records';
 import { backend, resetFirebase, USER } from './firebase';
-import { assertNativeConstraints } from './native-constraints';
+import { assertNativeConstraints, isModalLayer } from './native-constraints';
 import { TODAY } from './seed';
 
 export const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 export const TABLET = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 
-// expo-router/testing-library installs a mock whose shared values don't survive a render.
-jest.dontMock('react-native-reanimated');
-
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(`${TODAY}T17:00`) });
 });
 
-afterEach(async () => {
-  cleanup();
+/** Discards the app's in-memory state. AsyncStorage and the server keep theirs. */
+export async function terminateApp() {
+  await cleanupAsync();
   currentAccount.getState().workspace?.close();
   currentAccount.setState({ status: 'starting' }, true);
   callClient.clear();
   jest.clearAllTimers();
+}
+
+afterEach(async () => {
+  await terminateApp();
   resetFirebase();
   await AsyncStorage.clear();
 });
@@ -56,34 +58,48 @@ export async function flushUpdates() {
   assertNativeConstraints();
 }
 
+/** The app shows a failed lazy import as an offline notice, which would hide the error from a test. */
+function rethrowImportError() {
+  const failedImport = callClient
+    .getQueryCache()
+    .findAll({ queryKey: ['module'] })
+    .find(({ state }) => state.error);
+  if (failedImport) throw failedImport.state.error;
+}
+
 export async function renderApp(initialUrl, windowSize = PHONE) {
   Dimensions.set({ window: windowSize, screen: windowSize });
   const app = renderRouter('./app', { initialUrl });
   await flushUpdates();
+  rethrowImportError();
   return app;
 }
 
-export const getModals = () => screen.UNSAFE_queryAllByType(Modal);
+/** The open sheets, dialogs and pickers, outermost first. */
+export const getModalLayers = () => screen.UNSAFE_root.findAll(isModalLayer);
 
-/** Queries within what a user can touch: the topmost modal, or else the screen. */
+/** Queries within what a user can touch: the topmost modal layer, or else the screen. */
 export function getTopLayer() {
-  const modal = getModals().at(-1);
-  return modal ? within(modal) : screen;
+  const layer = getModalLayers().at(-1);
+  return layer ? within(layer) : screen;
+}
+
+export async function runAndFlush(action) {
+  await act(async () => void action());
+  await flushUpdates();
 }
 
 /** Presses the controls with these accessible names, in order. */
 export async function pressControls(...names) {
   for (const name of names) {
-    await act(async () =>
-      fireEvent.press(getTopLayer().getByRole(/^(button|checkbox|radio|tab|link)$/, { name })),
-    );
-    await flushUpdates();
+    const control = getTopLayer().getByRole(/^(button|checkbox|radio|tab)$/, { name });
+    await runAndFlush(() => fireEvent.press(control));
   }
 }
 
 export async function enterText(label, text) {
-  await act(async () => fireEvent.changeText(getTopLayer().getByLabelText(label), text));
-  await flushUpdates();
+  const input = getTopLayer().getByLabelText(label);
+  await runAndFlush(() => fireEvent.changeText(input, text));
 }
 
 /** Waits out the outbox's debounce first. */

@@ -7,16 +7,19 @@ function findBareStrings(node) {
   return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findBareStrings);
 }
 
-function findOutermostModals(nodes) {
-  return nodes.flatMap((node) => (node.type === 'Modal' ? [node] : findOutermostModals(node.children ?? [])));
+export const isModalLayer = (node) => node.type === 'Modal' || node.type === 'RNSFullWindowOverlay';
+
+function findOutermostLayers(nodes) {
+  return nodes.flatMap((node) => (isModalLayer(node) ? [node] : findOutermostLayers(node.children ?? [])));
 }
 
-/** A view controller on iOS presents one modal. A second one appears only if it is nested in the first. */
-function assertNoSiblingModals(nodes) {
-  const modals = findOutermostModals(nodes);
-  if (modals.length > 1)
-    throw new Error(`${modals.length} sibling modals are mounted; iOS presents only one.`);
-  if (modals.length === 1) assertNoSiblingModals(modals[0].children);
+function assertPresentableOnIos(nodes, isInWindowOverlay = false) {
+  const layers = findOutermostLayers(nodes);
+  const modalCount = layers.filter(({ type }) => type === 'Modal').length;
+  if (modalCount > 1) throw new Error(`${modalCount} sibling Modals are mounted; iOS presents only one.`);
+  if (modalCount > 0 && isInWindowOverlay)
+    throw new Error('A Modal is mounted in a FullWindowOverlay, which covers it.');
+  for (const layer of layers) assertPresentableOnIos(layer.children, layer.type !== 'Modal');
 }
 
 export function assertNativeConstraints() {
@@ -24,5 +27,5 @@ export function assertNativeConstraints() {
   const bareStrings = rootNodes.flatMap(findBareStrings);
   if (bareStrings.length > 0)
     throw new Error(`Strings rendered outside <Text>: ${JSON.stringify(bareStrings)}`);
-  assertNoSiblingModals(rootNodes);
+  assertPresentableOnIos(rootNodes);
 }

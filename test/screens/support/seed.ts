@@ -53,7 +53,12 @@ const CLUB_RECORDS = [
   makePractice('next', '2027-03-16'),
 ];
 
-const STARTER_DRILL = { ...make('drills', 'weave', { name: 'Three-player weave' }).fields, id: 'weave' };
+const STARTER_DRILLS = [
+  make('drills', 'tag', { name: 'Dribble tag', kind: 'warmup', intensity: 1 }),
+  make('drills', 'weave', { name: 'Three-player weave' }),
+  make('drills', 'scrimmage', { name: 'Half-court scrimmage', kind: 'game' }),
+  make('drills', 'stretch', { name: 'Circle stretch', kind: 'cooldown', intensity: 1 }),
+].map(({ id, fields }) => ({ ...fields, id }));
 
 const COURSE = {
   id: 'basics',
@@ -76,8 +81,8 @@ function seedRecord(creation) {
   backend.server.put(recordPath(USER.uid, creation.kind, creation.id), asRecord(creation, USER.uid));
 }
 
-function seedContent(kind, item) {
-  backend.server.put(`${kind}/${item.id}`, item);
+function seedContent(kind, items) {
+  for (const item of items) backend.server.put(`${kind}/${item.id}`, item);
   backend.server.put(`contentVersions/${kind}`, { id: kind, version: '1' });
 }
 
@@ -122,7 +127,7 @@ export function seedClub() {
   seedAttendance('maya', 'in');
   seedAttendance('zoe', 'out');
   seedCoachGroup();
-  seedContent('starterDrills', STARTER_DRILL);
-  seedContent('courses', COURSE);
+  seedContent('starterDrills', STARTER_DRILLS);
+  seedContent('courses', [COURSE]);
   seedSharedPlan();
 }

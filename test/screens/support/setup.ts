@@ -26,6 +26,15 @@ jest.mock('expo-audio', () => {
   return { setAudioModeAsync: jest.fn(async () => {}), useAudioPlayer: () => player };
 });
 
+jest.mock('expo-file-system', () => jest.requireActual('./file-system'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}), printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
 // Jest has no layout engine, and FlashList renders no rows in a viewport of size zero.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 844 };
@@ -36,6 +45,23 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   };
 });
+
+jest.mock('expo-linking', () => jest.requireActual('./linking'));
+
+// The real Reanimated, with spies on the hooks that take a worklet.
+jest.mock('react-native-reanimated', () => {
+  const actual = jest.requireActual('react-native-reanimated');
+  return {
+    __esModule: true,
+    ...actual,
+    useAnimatedProps: jest.fn(actual.useAnimatedProps),
+    useAnimatedStyle: jest.fn(actual.useAnimatedStyle),
+  };
+});
+
+// expo-router/testing-library registers its own factories for these two. Jest keeps the first instance created.
+jest.requireMock('expo-linking');
+jest.requireMock('react-native-reanimated');
 
 let consoleMessages = [];
 

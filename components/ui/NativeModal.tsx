@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+export interface ModalLayerProps {
+  label: string;
+  /** Escape, or Android's back button. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** A transparent, edge-to-edge `Modal` with no animation. */
+export function NativeModal({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}
