@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
-import { type Href, Redirect, router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type Href, router } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { Failure } from '@/components/account/Failure';
 import { WelcomePage } from '@/components/account/WelcomePage';
@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Stack';
 import { Banner } from '@/components/ui/Status';
 import { useIsWide } from '@/components/ui/use-is-wide';
+import { resetNavigation } from '@/hooks/account/reset-navigation';
 import { useLinkSignIn } from '@/hooks/account/use-account-actions';
 import { useLinkToken } from '@/hooks/account/use-link-token';
 import { useLogin } from '@/hooks/account/use-login';
@@ -22,9 +23,14 @@ const PHONE_APP_LINK = 'drillwright://link';
 const destinationOf = ({ purpose }: RedeemedLink): Href =>
   purpose === 'delete' ? '/settings?open=delete' : '/';
 
+function ResetRedirect({ href }: { href: Href }): ReactNode {
+  useEffect(() => resetNavigation(href), [href]);
+  return null;
+}
+
 function ChoosePassword({ link }: { link: RedeemedLink }): ReactNode {
   const { email } = useLogin();
-  const goOn = (): void => router.dismissTo(destinationOf(link));
+  const goOn = (): void => resetNavigation(destinationOf(link));
   const { fields, saveButton } = useNewPasswordForm(goOn);
   return (
     <WelcomePage title="Set a password" message={`You're signed in as ${email}.`}>
@@ -71,7 +77,7 @@ function RedeemLink({ token }: { token: string }): ReactNode {
   if (error?.reason === 'ended') return <DeadLink reason={error.message} />;
   if (link && account.status === 'signedIn' && account.workspace.uid === link.uid) {
     const needsPassword = link.purpose === 'password' || link.wasPasswordRemoved;
-    return needsPassword ? <ChoosePassword link={link} /> : <Redirect href={destinationOf(link)} />;
+    return needsPassword ? <ChoosePassword link={link} /> : <ResetRedirect href={destinationOf(link)} />;
   }
   return (
     <WelcomePage title="Almost there" message="Your link works once, on the device where you continue.">

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useFieldsForm } from '@/components/ui/use-fields-form';
 import { colors, space } from '@/constants/theme';
 import { usePasswordSignIn } from '@/hooks/account/use-account-actions';
+import { useHardwareBack } from '@/hooks/account/use-hardware-back';
 import { useAccount } from '@/hooks/use-account';
 import { EmailLinkPage } from '@/screens/account/EmailLinkPage';
 import { currentPasswordSchema, emailSchema, newPasswordSchema } from '@/types/account';
@@ -38,6 +39,7 @@ function PasswordPage({ isNew, typedEmail, onTurn }: PasswordPageProps): ReactNo
   const isBusy = entry.isPending || entry.isSuccess;
   const submit = form.submit((credentials) => !isBusy && entry.mutate(credentials));
   const turnTo = (page: Page) => (): void => onTurn(page, form.values.email);
+  useHardwareBack(isNew ? turnTo('signIn') : undefined);
 
   return (
     <WelcomePage
