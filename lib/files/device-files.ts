@@ -2,8 +2,12 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export function readPicked({ uri }: DocumentPickerAsset): Promise<Uint8Array> {
-  return new File(uri).bytes();
+/** `uri` is the picker's copy in the app's cache. It is deleted, since a roster file can hold contact details. */
+export async function readPicked({ uri }: DocumentPickerAsset): Promise<Uint8Array> {
+  const cachedCopy = new File(uri);
+  const bytes = await cachedCopy.bytes();
+  cachedCopy.delete();
+  return bytes;
 }
 
 /** A phone has no downloads folder of the app's own, so the share sheet asks where the file goes. */
