@@ -4,6 +4,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { colors, INPUT_FONT_SIZE, INPUT_HEIGHT, radius, space } from '@/constants/theme';
 
 /** What every input takes, so that `form.field(name)` fits them all. */
@@ -22,13 +23,15 @@ type FrameProps = Pick<FieldProps<unknown>, 'label' | 'error' | 'hint'> & {
 };
 
 export function Field({ label, error, hint, hideLabel, children }: FrameProps): ReactNode {
+  const errorMessage = error && /^[a-z]/.test(error) ? `${label} ${error}.` : error;
+  useAnnouncement(errorMessage);
   return (
     <Column gap="sm">
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
-        <Text variant="small" color="bad" role="alert">
-          {/^[a-z]/.test(error) ? `${label} ${error}.` : error}
+        <Text variant="small" color="bad" role="alert" aria-live="polite">
+          {errorMessage}
         </Text>
       ) : null}
       {hint && !error ? <Text variant="small">{hint}</Text> : null}

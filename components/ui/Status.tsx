@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { type ColorName, Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme';
 
 export type Tone = 'neutral' | 'accent' | 'good' | 'caution' | 'bad';
@@ -46,6 +47,7 @@ interface BannerProps {
 /** An inline message, read out when it appears. */
 export function Banner({ message, detail, tone = 'neutral', icon, action }: BannerProps): ReactNode {
   const { ink, wash, icon: usualIcon } = TONES[tone];
+  useAnnouncement(message);
   return (
     <View style={[styles.banner, { backgroundColor: wash }]}>
       <Icon name={icon ?? usualIcon} size={18} color={ink} />

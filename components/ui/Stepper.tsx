@@ -59,6 +59,8 @@ export function Stepper({
       <TextInput
         aria-label={label}
         inputMode="numeric"
+        // The iOS number pad has no return key. With this hint React Native adds a Done toolbar.
+        enterKeyHint="done"
         keyboardAppearance="dark"
         selectTextOnFocus
         value={typed ?? String(value)}

@@ -49,6 +49,8 @@ export function TextField({
           onSubmitEditing={onSubmit && (() => onSubmit())}
           error={Boolean(error)}
           keyboardAppearance="dark"
+          // iOS scrolls a multiline field clear of the keyboard only if the field itself doesn't scroll.
+          scrollEnabled={!input.multiline}
           placeholderTextColor={colors.textFaint}
           style={[styles.input, !input.multiline && styles.oneLine]}
           contentStyle={[input.multiline && styles.manyLines, Boolean(trailing) && styles.besideTrailing]}

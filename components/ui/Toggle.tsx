@@ -21,7 +21,7 @@ export function Toggle({ label, hint, value, onChange }: FieldProps<boolean>): R
         <Text variant="strong">{label}</Text>
         {hint ? <Text variant="small">{hint}</Text> : null}
       </Tappable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} color={colors.accent} />
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} color={colors.accent} />
     </Row>
   );
 }
