@@ -29,11 +29,14 @@ const Target = memo(function Target({
   // A browser would scroll the court to reach a target outside the frame.
   const edge = (middle: number, length: number): number =>
     clamp(middle - TOUCH_TARGET / 2, 0, length - TOUCH_TARGET);
+  const selectItem = (): void => dispatch({ type: 'select', id });
   return (
     <Pressable
       role="button"
       aria-label={`${name}, near ${nearestSpot(court, { x, y }).replaceAll('-', ' ')}`}
-      onPress={() => dispatch({ type: 'select', id })}
+      onPress={selectItem}
+      // Without this, VoiceOver synthesizes a touch, which passes through to the canvas and applies the active tool.
+      onAccessibilityTap={selectItem}
       style={[styles.target, { left: edge(centre.x, frame.width), top: edge(centre.y, frame.height) }]}
     />
   );

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Logo } from '@/components/shell/Logo';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -16,6 +16,8 @@ const TABS: readonly { route: string; label: string; icon: IconName }[] = [
   { route: 'connect', label: 'Connect', icon: 'users' },
   { route: 'learn', label: 'Learn', icon: 'book-open' },
 ];
+
+const RAIL_WIDTH = 104;
 
 /** A floating capsule on a phone, a side rail on a wide screen. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -43,11 +45,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   if (isWide) {
     return (
-      <View role="navigation" style={[styles.rail, { paddingTop: insets.top + space.lg }]}>
-        <Logo size={44} />
-        <View role="tablist" style={styles.railTabs}>
-          {tabs}
-        </View>
+      <View
+        role="navigation"
+        style={[styles.rail, { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left }]}
+      >
+        {/* A large phone in landscape is wide enough for the rail but shorter than its content. */}
+        <ScrollView
+          contentContainerStyle={[
+            styles.railContent,
+            { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom },
+          ]}
+        >
+          <Logo size={44} />
+          <View role="tablist" style={styles.railTabs}>
+            {tabs}
+          </View>
+        </ScrollView>
       </View>
     );
   }
@@ -80,13 +93,11 @@ const styles = StyleSheet.create({
     boxShadow: shadow.card,
   },
   rail: {
-    alignItems: 'center',
-    gap: space.xl,
-    width: 104,
     backgroundColor: colors.sunken,
     borderRightWidth: 1,
     borderColor: colors.card,
   },
+  railContent: { alignItems: 'center', gap: space.xl },
   railTabs: { alignSelf: 'stretch', gap: space.gutter },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   shared: { flex: 1 },

@@ -4,6 +4,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { BlockRow } from '@/components/plan/BlockRow';
 import { haptics } from '@/components/ui/haptics';
 import { useContentPadding } from '@/components/ui/Screen';
+import { space } from '@/constants/theme';
 import { useTable } from '@/hooks/use-records';
 import { useSave } from '@/hooks/use-save';
 import type { Block } from '@/types/plan';
@@ -25,7 +26,8 @@ export function BlockList({ plan, blocks, header, footer, onOpen }: Props): Reac
   const save = useSave();
   const drills = useTable('drills');
   const startTimes = blockStartTimes(plan.startTime, blocks);
-  const pan = useMemo(() => Gesture.Pan(), []);
+  // Leaves the left margin to the iOS back swipe, which the list's pan would otherwise capture.
+  const pan = useMemo(() => Gesture.Pan().hitSlop({ left: -space.gutter }), []);
   const setMinutes = useCallback(
     (blockId: string, minutes: number) => save(updateBlock(plan.id, blockId, { minutes })),
     [save, plan.id],
