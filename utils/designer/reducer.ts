@@ -13,6 +13,7 @@ import {
 } from '@/utils/designer/editor';
 import { applyGesture } from '@/utils/designer/gestures';
 import { remember, travel } from '@/utils/designer/history';
+import { addObjectAtCenter, selectItem } from '@/utils/designer/keyboard';
 import { applyToSelection } from '@/utils/designer/selection';
 import { applyToSteps } from '@/utils/designer/steps';
 import { mirror, withDetails } from '@/utils/designer/whole-drill';
@@ -42,7 +43,9 @@ function apply(design: Design, interrupted: Activity, action: Action, id: string
     case 'details':
       return withDetails(design, action.values);
     case 'select':
-      return withEditor(design, { selectedId: action.id, tool: SELECT_TOOL });
+      return selectItem(design, action.id, id);
+    case 'addObject':
+      return addObjectAtCenter(design, id);
     case 'tool': {
       const isForAdding = action.tool.name === 'object' || action.tool.name === 'line';
       return withEditor(design, {
