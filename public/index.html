@@ -40,6 +40,10 @@
       :is(button, [role='radio'], [role='checkbox']):focus-visible {
         box-shadow: inset 0 0 0 4px #000;
       }
+      /* Scrolls a focused control clear of the floating tab bar. */
+      main :focus-visible {
+        scroll-margin-bottom: 112px;
+      }
       select {
         appearance: none;
         font-family: inherit;

@@ -4,6 +4,7 @@ import { DiagramView } from '@/components/diagram/DiagramView';
 import { Column } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { blockKindColors, colors, radius, space } from '@/constants/theme';
 import type { DraftBlock } from '@/types/ai';
 import { inOrder } from '@/utils/edits/ordered-items';
@@ -24,17 +25,20 @@ export function DraftBlockCard({
   onPress,
   children,
 }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View testID="draft-block" style={styles.card}>
       <Tappable onPress={() => onPress()} style={styles.main}>
-        <View style={styles.thumbnail}>
-          <DiagramView
-            court={drill.court}
-            step={inOrder(drill.steps)[0]}
-            maxWidth={THUMBNAIL}
-            maxHeight={THUMBNAIL}
-          />
-        </View>
+        {!isLargeText && (
+          <View style={styles.thumbnail}>
+            <DiagramView
+              court={drill.court}
+              step={inOrder(drill.steps)[0]}
+              maxWidth={THUMBNAIL}
+              maxHeight={THUMBNAIL}
+            />
+          </View>
+        )}
         <Column fill style={styles.words}>
           <Text variant="caption" style={{ color: blockKindColors[drill.kind] }}>
             {joinFacts(isNew ? `New ${drill.kind}` : drill.kind, `${minutes} min`)}

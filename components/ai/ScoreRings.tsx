@@ -35,10 +35,10 @@ function Score({ name, score, word = verdictOn(score), color }: ScoreProps): Rea
         </Text>
       </ProgressRing>
       <Column gap="none">
-        <Text variant="small" color="text" centered style={styles.name}>
+        <Text variant="small" color="text" centered maxFontSizeMultiplier={1.1} style={styles.name}>
           {name}
         </Text>
-        <Text variant="small" centered>
+        <Text variant="small" centered maxFontSizeMultiplier={1.3}>
           {word}
         </Text>
       </Column>

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { type ColorName, Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { describeLength, describeProgress, type Standing } from '@/utils/learn/progress';
 
 function statusOf(standing: Standing): { words: string; color: ColorName } {
@@ -16,11 +17,12 @@ function statusOf(standing: Standing): { words: string; color: ColorName } {
 export function CourseCard({ standing, onPress }: { standing: Standing; onPress: () => void }): ReactNode {
   const { title, summary } = standing.course;
   const { words, color } = statusOf(standing);
+  const isLargeText = useIsLargeText();
   return (
     <Tappable aria-label={`${title}, ${words}`} accessibilityHint={summary} onPress={onPress}>
       <Card>
         <Row gap="snug">
-          <CourseRing standing={standing} />
+          {!isLargeText && <CourseRing standing={standing} />}
           <Column fill gap="xs">
             <Text variant="title">{title}</Text>
             <Text variant="small">{summary}</Text>
