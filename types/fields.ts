@@ -6,8 +6,16 @@ import { AGE_GROUPS } from '@/constants/sports';
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, 'is not a valid id');
 export const linkSchema = idSchema.nullable();
 
+/** Truncating text can split an emoji. The remaining half has no UTF-8 encoding, so Firestore rejects the commit. */
+function removeUnpairedSurrogates(value: string): string {
+  return value.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1');
+}
+
 export function text(maxLength: number): z.ZodString {
-  return z.string('must be text').max(maxLength, `can be at most ${maxLength} characters`);
+  return z
+    .string('must be text')
+    .overwrite(removeUnpairedSurrogates)
+    .max(maxLength, `can be at most ${maxLength} characters`);
 }
 
 export function requiredText(maxLength: number): z.ZodString {
