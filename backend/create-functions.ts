@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/core';
 import {
+  type CallableOptions,
   type CallableRequest,
   HttpsError,
   type HttpsFunction,
@@ -55,6 +56,7 @@ async function answer(
 /** Every Cloud Function, by name. */
 export function createFunctions(
   createServices: (settings: Settings) => Services,
+  optionsByName: Partial<Record<CallableName, CallableOptions>> = {},
 ): Record<string, HttpsFunction> {
   let shared: Omit<PublicContext, 'callerAddress'>;
   // A deploy loads this file without its settings, so they are read when an instance starts.
@@ -70,7 +72,7 @@ export function createFunctions(
 
   const callables = (Object.keys(CALLABLES) as CallableName[]).map((name) => [
     name,
-    onCall((request) => answer(name, request, contextOf(request.rawRequest))),
+    onCall(optionsByName[name] ?? {}, (request) => answer(name, request, contextOf(request.rawRequest))),
   ]);
   const endpoints = Object.entries(sharingEndpoints).map(([name, endpoint]) => [
     name,
