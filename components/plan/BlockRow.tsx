@@ -16,7 +16,7 @@ import { inOrder } from '@/utils/edits/ordered-items';
 import { capitalize, formatTime, joinFacts } from '@/utils/format';
 import { blockTitle, intensityName } from '@/utils/plan/blocks';
 
-const THUMBNAIL = 40;
+const THUMBNAIL = 34;
 
 interface Props {
   block: Block;

@@ -6,7 +6,8 @@ import { Logo } from '@/components/shell/Logo';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/components/ui/use-is-wide';
+import { useHasSideRail } from '@/components/ui/use-has-side-rail';
+import { useIsShort } from '@/components/ui/use-is-short';
 import { colors, fontSize, radius, shadow, space, TAB_BAR_HEIGHT } from '@/constants/theme';
 
 const TABS: readonly { route: string; label: string; icon: IconName }[] = [
@@ -18,10 +19,12 @@ const TABS: readonly { route: string; label: string; icon: IconName }[] = [
 ];
 
 const RAIL_WIDTH = 104;
+const COMPACT_RAIL_WIDTH = 72;
 
-/** A floating capsule on a phone, a side rail on a wide screen. */
+/** A floating capsule on a phone, a side rail in a wide or short window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const isWide = useIsWide();
+  const hasSideRail = useHasSideRail();
+  const isShort = useIsShort();
   const tabs = TABS.filter(({ route }) => state.routeNames.includes(route)).map(({ route, label, icon }) => {
     const isActive = state.routes[state.index]?.name === route;
     const ink = isActive ? 'accent' : 'textSoft';
@@ -31,7 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         role="tab"
         aria-selected={isActive}
         onPress={() => navigation.navigate(route)}
-        style={[styles.tab, !isWide && styles.shared]}
+        style={[styles.tab, !hasSideRail && styles.shared]}
       >
         <View style={[styles.disc, isActive && styles.activeDisc]}>
           <Icon name={icon} size={22} color={ink} />
@@ -43,21 +46,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     );
   });
 
-  if (isWide) {
+  if (hasSideRail) {
+    const railWidth = isShort ? COMPACT_RAIL_WIDTH : RAIL_WIDTH;
     return (
       <View
         role="navigation"
-        style={[styles.rail, { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left }]}
+        style={[styles.rail, { width: railWidth + insets.left, paddingLeft: insets.left }]}
       >
         {/* A large phone in landscape is wide enough for the rail but shorter than its content. */}
         <ScrollView
           contentContainerStyle={[
             styles.railContent,
-            { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom },
+            { paddingTop: insets.top + (isShort ? space.sm : space.lg), paddingBottom: insets.bottom },
           ]}
         >
-          <Logo size={44} />
-          <View role="tablist" style={styles.railTabs}>
+          {!isShort && <Logo size={44} />}
+          <View role="tablist" style={[styles.railTabs, isShort && styles.compactRailTabs]}>
             {tabs}
           </View>
         </ScrollView>
@@ -99,6 +103,7 @@ const styles = StyleSheet.create({
   },
   railContent: { alignItems: 'center', gap: space.xl },
   railTabs: { alignSelf: 'stretch', gap: space.gutter },
+  compactRailTabs: { gap: space.sm },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   shared: { flex: 1 },
   disc: { alignItems: 'center', justifyContent: 'center', width: 42, height: 42, borderRadius: radius.pill },

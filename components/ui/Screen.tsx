@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useIsWide } from '@/components/ui/use-is-wide';
+import { useHasSideRail } from '@/components/ui/use-has-side-rail';
 import { colors, contentWidth, space, TAB_BAR_HEIGHT } from '@/constants/theme';
 
 interface Props {
@@ -26,7 +26,7 @@ export function goBack(parent: Href): void {
 /** Padding that keeps scrolling content clear of the home bar and, on a tab, of the tab bar. */
 export function useContentPadding(on: 'tab' | 'stack'): ViewStyle {
   const { bottom } = useSafeAreaInsets();
-  const isUnderTabBar = !useIsWide() && on === 'tab';
+  const isUnderTabBar = !useHasSideRail() && on === 'tab';
   const paddingBottom =
     Math.max(bottom, space.gutter) + (isUnderTabBar ? TAB_BAR_HEIGHT + space.lg : space.snug);
   return { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom };
@@ -85,7 +85,7 @@ export function TabScreen({
             {overline}
           </Text>
         ) : null}
-        <Text variant="page" numberOfLines={1}>
+        <Text variant="page" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
       </View>
@@ -97,6 +97,7 @@ export function TabScreen({
 
 interface StackProps extends Props {
   title: string;
+  titleLineCount?: number;
   /** A small line under the title. */
   subtitle?: ReactNode;
   parent: Href;
@@ -105,12 +106,19 @@ interface StackProps extends Props {
 }
 
 /** A screen opened over the tabs, with a Back button. */
-export function StackScreen({ title, subtitle, parent, actions, ...page }: StackProps): ReactNode {
+export function StackScreen({
+  title,
+  titleLineCount = 1,
+  subtitle,
+  parent,
+  actions,
+  ...page
+}: StackProps): ReactNode {
   const header = (
     <>
       <IconButton label="Back" icon="arrow-left" onPress={() => goBack(parent)} />
       <View style={[styles.fill, styles.stackTitle]}>
-        <Text variant="title" role="heading" numberOfLines={1}>
+        <Text variant="title" role="heading" numberOfLines={titleLineCount}>
           {title}
         </Text>
         {subtitle}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { type ColorName, Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme';
 
 export type Tone = 'neutral' | 'accent' | 'good' | 'caution' | 'bad';
@@ -48,8 +49,9 @@ interface BannerProps {
 export function Banner({ message, detail, tone = 'neutral', icon, action }: BannerProps): ReactNode {
   const { ink, wash, icon: usualIcon } = TONES[tone];
   useAnnouncement(message);
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.banner, { backgroundColor: wash }]}>
+    <View style={[styles.banner, isLargeText && styles.wrapping, { backgroundColor: wash }]}>
       <Icon name={icon ?? usualIcon} size={18} color={ink} />
       <View role={tone === 'bad' ? 'alert' : 'status'} aria-live="polite" style={styles.words}>
         <Text variant="small" color={tone === 'neutral' ? 'text' : ink} style={styles.message}>
@@ -57,7 +59,7 @@ export function Banner({ message, detail, tone = 'neutral', icon, action }: Bann
         </Text>
         {detail ? <Text variant="small">{detail}</Text> : null}
       </View>
-      {action}
+      {isLargeText && action ? <View style={styles.stackedAction}>{action}</View> : action}
     </View>
   );
 }
@@ -82,6 +84,8 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     borderRadius: radius.option,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  stackedAction: { width: '100%', alignItems: 'flex-end' },
   words: { flex: 1, paddingVertical: space.sm },
   message: { fontWeight: '600' },
 });

@@ -1,10 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Field, type FieldProps, inputStyles } from '@/components/ui/Field';
 import { haptics } from '@/components/ui/haptics';
 import { space, TOUCH_TARGET } from '@/constants/theme';
 import { wholeNumber } from '@/types/fields';
+
+const THREE_DIGITS_WIDTH = 34;
 
 interface Props extends FieldProps<number> {
   min: number;
@@ -29,6 +31,8 @@ export function Stepper({
   hint,
   onInvalid,
 }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const numberWidth = Math.max(TOUCH_TARGET, THREE_DIGITS_WIDTH * fontScale);
   const [typed, setTyped] = useState<string | null>(null);
   const problemWith = (text: string): string | undefined =>
     wholeNumber(min, max).safeParse(text.trim() === '' ? NaN : Number(text)).error?.issues[0]?.message;
@@ -69,7 +73,7 @@ export function Stepper({
           if (!problemWith(text)) onChange(Number(text));
         }}
         onBlur={() => (compact || !problem) && setTyped(null)}
-        style={[inputStyles.text, styles.number, !compact && styles.wideNumber]}
+        style={[inputStyles.text, styles.number, { width: numberWidth }, !compact && styles.wideNumber]}
       />
       <IconButton
         label={`Increase ${label}`}
@@ -92,6 +96,6 @@ export function Stepper({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   boxed: { paddingHorizontal: space.xs },
-  number: { width: 34, minHeight: TOUCH_TARGET, padding: 0, textAlign: 'center', fontWeight: '700' },
+  number: { minHeight: TOUCH_TARGET, padding: 0, textAlign: 'center', fontWeight: '700' },
   wideNumber: { flexGrow: 1 },
 });

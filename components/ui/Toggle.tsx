@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import type { FieldProps } from '@/components/ui/Field';
-import { Row } from '@/components/ui/Stack';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { colors, TOUCH_TARGET } from '@/constants/theme';
+import { colors, space, TOUCH_TARGET } from '@/constants/theme';
 
 export function Toggle({ label, hint, value, onChange }: FieldProps<boolean>): ReactNode {
   return (
-    <Row gap="md">
-      {/* The words widen the target for a thumb; the switch is the control. */}
+    <View testID="toggle-row" style={styles.row}>
+      {/* The whole row is the touch target. The switch, on top of it, is the accessible control. */}
       <Tappable
         role="none"
         accessible={false}
@@ -21,9 +20,19 @@ export function Toggle({ label, hint, value, onChange }: FieldProps<boolean>): R
         <Text variant="strong">{label}</Text>
         {hint ? <Text variant="small">{hint}</Text> : null}
       </Tappable>
-      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} color={colors.accent} />
-    </Row>
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        color={colors.accent}
+        style={styles.control}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  words: { justifyContent: 'center', minHeight: TOUCH_TARGET, paddingRight: space.huge + space.sm },
+  control: { position: 'absolute', right: 0 },
+});

@@ -122,6 +122,7 @@ export function LiveRun({ plan, run, store, actions }: Props): ReactNode {
       fixed
       double={isWide}
       title={blockTitle(block)}
+      titleLineCount={2}
       subtitle={
         <Text variant="small" aria-live="polite">
           Block {position.blockIndex + 1} of {blocks.length}

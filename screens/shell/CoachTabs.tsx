@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { FocusedScene } from '@/components/shell/FocusedScene';
 import { TabBar } from '@/components/shell/TabBar';
-import { useIsWide } from '@/components/ui/use-is-wide';
+import { useHasSideRail } from '@/components/ui/use-has-side-rail';
 import { LoadGate } from '@/screens/shell/LoadGate';
 
 export function CoachTabs(): ReactNode {
@@ -14,7 +14,7 @@ export function CoachTabs(): ReactNode {
           <LoadGate routeName={route.name}>{children}</LoadGate>
         </FocusedScene>
       )}
-      screenOptions={{ headerShown: false, tabBarPosition: useIsWide() ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: useHasSideRail() ? 'left' : 'bottom' }}
     />
   );
 }
