@@ -2,6 +2,7 @@ import {
   type DocumentSnapshot,
   FieldValue,
   type Firestore,
+  GrpcStatus,
   type Query,
   type WriteBatch,
 } from 'firebase-admin/firestore';
@@ -51,7 +52,10 @@ export function nextRevision(updatedBy: string): Record<string, unknown> {
   return { rev: FieldValue.increment(1), updatedAt: FieldValue.serverTimestamp(), updatedBy };
 }
 
-/** Each write must take its document out of the query. An interrupted run then finishes when repeated. */
+/**
+ * Each write must take its document out of the query. An interrupted run then finishes when repeated.
+ * If a write's `lastUpdateTime` precondition fails, the query runs again.
+ */
 export async function drainQuery(
   query: Query,
   write: (batch: WriteBatch, document: DocumentSnapshot) => void,
@@ -60,7 +64,12 @@ export async function drainQuery(
   if (docs.length === 0) return;
   const batch = query.firestore.batch();
   docs.forEach((document) => write(batch, document));
-  await batch.commit();
+  try {
+    await batch.commit();
+  } catch (error) {
+    if ((error as { code?: unknown }).code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+    return drainQuery(query, write);
+  }
   if (docs.length === WRITES_PER_BATCH) await drainQuery(query, write);
 }
 

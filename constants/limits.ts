@@ -27,6 +27,12 @@ export const LIMITS = {
   recordBytes: 900_000,
   recordsPerEdit: 100,
   editsPerCommit: 200,
+  /** One for each record change, and one for each edit's receipt. */
+  writesPerCommit: 450,
+  /** As JSON. Firestore's encoding is up to twice as large, and a request holds 10 MiB. */
+  editBytes: 5_000_000,
+  /** As JSON. A commit takes no further edit past this size. */
+  commitBytes: 2_000_000,
 } as const;
 
 /** Stamped on every stored record, queued edit and export file. */

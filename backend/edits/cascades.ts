@@ -1,4 +1,5 @@
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import type { CoachContext } from '@/backend/context';
 import { deleteAll, drainQuery, nextRevision, readRecord, readRecords } from '@/backend/records';
 import type { RecordChange } from '@/types/edit';
 import { type CascadingKind, FIELD_SCHEMAS, SEASON_PART_KINDS } from '@/types/records';
@@ -47,8 +48,8 @@ const clearSeason: Cascade = async (db, ownerId, seasonId) => {
   await deleteAll(
     db.collection('teamLinks').where('ownerId', '==', ownerId).where('seasonId', '==', seasonId),
   );
-  await drainQuery(inSeason('plans'), (batch, { ref }) =>
-    batch.update(ref, { seasonId: null, ...nextRevision(ownerId) }),
+  await drainQuery(inSeason('plans'), (batch, { ref, updateTime }) =>
+    batch.update(ref, { seasonId: null, ...nextRevision(ownerId) }, { lastUpdateTime: updateTime }),
   );
   for (const kind of SEASON_PART_KINDS) {
     const stripped = Object.fromEntries(
@@ -69,7 +70,7 @@ const clearSeason: Cascade = async (db, ownerId, seasonId) => {
   const planned = new Set(plans.map((plan) => plan.id));
   await drainQuery(inSeason('attendance'), (batch, answer) =>
     planned.has(answer.get('planId'))
-      ? batch.update(answer.ref, { seasonId: null })
+      ? batch.update(answer.ref, { seasonId: null }, { lastUpdateTime: answer.updateTime })
       : batch.delete(answer.ref),
   );
 };
@@ -88,8 +89,14 @@ const CASCADES: Record<CascadingKind, Cascade> = {
 };
 
 /** Brings along what depends on an applied change. It is safe to repeat, and spares a record that has been restored. */
-export async function cascade(db: Firestore, ownerId: string, change: RecordChange): Promise<void> {
+export async function cascade(
+  { db, uid }: CoachContext,
+  ownerId: string,
+  change: RecordChange,
+): Promise<void> {
   if (movesPlanToSeason(change)) await moveAttendance(db, ownerId, change.id);
+  // An edit whose id has a receipt skips authorization, so ownership is checked here.
+  if (ownerId !== uid) return;
   if (cascades(change) && !(await readRecord(db, ownerId, change.kind, change.id))) {
     await CASCADES[change.kind](db, ownerId, change.id);
   }

@@ -28,11 +28,15 @@ export const editHandlers: Handlers<typeof editCallables> = {
     });
 
     // The reply waits for these: if one fails, the app sends the edit again and they run again.
-    const applied = allowed.filter((_edit, index) => 'revs' in outcomes[index]!);
+    const applied = outcomes.flatMap((outcome, index) => ('revs' in outcome ? allowed[index]! : []));
     await Promise.all(
-      applied.flatMap(({ ownerId, changes }) => changes.map((change) => cascade(db, ownerId, change))),
+      applied.flatMap(({ ownerId, changes }) => changes.map((change) => cascade(context, ownerId, change))),
     );
     if (applied.some(({ changes }) => changes.some(changesProfile))) await refreshMemberName(db, uid);
-    return edits.map((edit) => outcomes[allowed.indexOf(edit)] ?? { editId: edit.id, refusal: HIDDEN_LINK });
+    return edits.flatMap((edit) =>
+      revealing.includes(edit)
+        ? { editId: edit.id, refusal: HIDDEN_LINK }
+        : (outcomes[allowed.indexOf(edit)] ?? []),
+    );
   },
 };

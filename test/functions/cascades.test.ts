@@ -1,8 +1,10 @@
 import { beforeEach, expect, test } from 'vitest';
+import { editHandlers } from '@/backend/edits/handlers';
+import { interleaveBeforeFirstBatch } from '@/test/functions/interleave';
 import { admin, newCoach } from '@/test/support/coaches';
 import { make } from '@/test/support/records';
 import { SEASON_PART_KINDS } from '@/types/records';
-import { deleteRecord } from '@/utils/edits/changes';
+import { deleteRecord, updateRecord } from '@/utils/edits/changes';
 import { recordPath } from '@/utils/edits/records';
 
 const { db } = await admin();
@@ -111,4 +113,38 @@ test('a delete that is undone before it is sent erases nothing', async () => {
     { revs: {} },
   ]);
   expect(await answers()).toEqual(ANSWERS);
+});
+
+test('a plan that is moved while its season is being deleted keeps its new season', async () => {
+  await coach.seed(make('seasons', 'autumn'));
+  const movePlan = () => coach.edit(updateRecord('plans', 'planned', { seasonId: 'autumn' }));
+  const context = { db: interleaveBeforeFirstBatch(db, movePlan), uid: coach.uid, clock: Date.now };
+  const edits = [{ id: 'delete', ownerId: coach.uid, changes: [deleteRecord('seasons', 'season')] }];
+  await editHandlers.commitEdits({ coachId: coach.uid, edits }, context);
+
+  expect(await coach.read('plans', 'planned')).toMatchObject({ seasonId: 'autumn' });
+});
+
+test('answers follow a plan that leaves a season in the commit that deletes the season', async () => {
+  await coach.seed(make('seasons', 'autumn'));
+  await coach.edit([
+    updateRecord('plans', 'planned', { seasonId: 'autumn' }),
+    deleteRecord('seasons', 'season'),
+  ]);
+  expect(await coach.read('attendance', 'planned.maya')).toMatchObject({ seasonId: 'autumn' });
+});
+
+test("a reused edit id starts no cascade in another coach's records", async () => {
+  const stranger = await newCoach();
+  const sendEdit = (ownerId, change) =>
+    stranger.call('commitEdits', {
+      coachId: stranger.uid,
+      edits: [{ id: 'reused', ownerId, changes: [change] }],
+    });
+  // A damaged season reads as missing, as a deleted one does.
+  await db.doc(recordPath(coach.uid, 'seasons', 'season')).update({ endDate: 'damaged' });
+
+  await sendEdit(stranger.uid, make('locations', 'gym'));
+  await sendEdit(coach.uid, deleteRecord('seasons', 'season'));
+  expect(await coach.list('events')).toHaveLength(3);
 });

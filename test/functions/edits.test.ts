@@ -145,6 +145,17 @@ describe('bad input', () => {
     expect(await storedPlan()).not.toHaveProperty('extra');
   });
 
+  test('text that was truncated inside an emoji is saved without the unpaired surrogate', async () => {
+    await asMember(updateRecord('plans', 'plan', { title: '🏀🏀'.slice(0, 3) }));
+    expect((await storedPlan()).title).toBe('🏀');
+  });
+
+  test('a request with more than 450 writes is rejected', async () => {
+    const changes = Array(100).fill(updateBlock('plan', 'b1', { minutes: 25 }));
+    const edits = ['e1', 'e2', 'e3', 'e4', 'e5'].map((id) => editOf(id, ...changes));
+    await expect(send(...edits)).rejects.toThrow('Edits can make at most 450 writes.');
+  });
+
   test("a malformed request names its field, and another account's edits are turned away", async () => {
     const edit = editOf('e1', updateBlock('plan', 'b1', { minutes: 25 }));
     await expect(send({ ...edit, ownerId: 'a/b' })).rejects.toThrow('Owner id is not a valid id.');

@@ -19,6 +19,7 @@ export interface Transaction {
 
 type ReadDocument = (path: string) => Promise<Document | undefined>;
 type Writes = Map<string, AnyRecord>;
+type WriteSizes = Map<string, number>;
 
 const RECEIPT_LIFETIME_MS = 90 * 24 * 3_600_000;
 
@@ -32,6 +33,32 @@ const TOO_LARGE: Refusal = {
   reason: 'invalid',
   message: 'It holds more text than one record can. Shorten its notes.',
 };
+const EDIT_TOO_LARGE: Refusal = {
+  reason: 'invalid',
+  message: 'It changes too much to save at once. Try it in smaller parts.',
+};
+
+function countJsonBytes(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(value)).length;
+}
+
+function getChangedFields(stored: Document | undefined, record: AnyRecord): Document {
+  return Object.fromEntries(
+    Object.entries(record).filter(([field, value]) => !isEqual(stored?.[field], value)),
+  );
+}
+
+/** The size in bytes of the write to each path. */
+async function measureWrites(writes: Writes, read: ReadDocument): Promise<WriteSizes> {
+  const sizes: WriteSizes = new Map();
+  for (const [path, record] of writes)
+    sizes.set(path, countJsonBytes(getChangedFields(await read(path), record)));
+  return sizes;
+}
+
+function sumBytes(sizes: WriteSizes): number {
+  return [...sizes.values()].reduce((total, size) => total + size, 0);
+}
 
 /** Reads what every edit needs in one round trip, and anything else once. */
 async function prefetch(transaction: Transaction, paths: string[]): Promise<ReadDocument> {
@@ -52,7 +79,7 @@ async function tryEdit(
   actorId: string,
   read: ReadDocument,
   earlier: Writes,
-): Promise<{ writes: Writes; revs: Revs } | { refusal: Refusal }> {
+): Promise<{ writes: Writes; sizes: WriteSizes; revs: Revs } | { refusal: Refusal }> {
   const writes: Writes = new Map();
   const revs: Revs = {};
   const latest = async (kind: RecordKind, id: string): Promise<AnyRecord | undefined> => {
@@ -87,12 +114,14 @@ async function tryEdit(
     const rev = (revs[recordKey(change.kind, change.id)] ??= after.rev + 1);
     writes.set(path, { ...after, rev });
   }
-  return { writes, revs };
+  const sizes = await measureWrites(writes, read);
+  return sumBytes(sizes) <= LIMITS.editBytes ? { writes, sizes, revs } : { refusal: EDIT_TOO_LARGE };
 }
 
 /**
  * Applies edits in order, each whole or not at all. A receipt is written with each, so an edit that
- * is sent again after a lost acknowledgement changes nothing.
+ * is sent again after a lost acknowledgement changes nothing. Edits past `LIMITS.commitBytes` get no
+ * outcome, and the caller sends them again.
  */
 export async function commitEdits(
   transaction: Transaction,
@@ -104,6 +133,7 @@ export async function commitEdits(
   const writes: Writes = new Map();
   const receipts = new Map<string, Revs>();
   const outcomes: EditOutcome[] = [];
+  let sizes: WriteSizes = new Map();
 
   for (const edit of edits) {
     const receiptPath = recordPath(actorId, 'receipts', edit.id);
@@ -117,6 +147,8 @@ export async function commitEdits(
       outcomes.push({ editId: edit.id, refusal: result.refusal });
       continue;
     }
+    sizes = new Map([...sizes, ...result.sizes]);
+    if (writes.size > 0 && sumBytes(sizes) > LIMITS.commitBytes) break;
     result.writes.forEach((record, path) => writes.set(path, record));
     receipts.set(receiptPath, result.revs);
     outcomes.push({ editId: edit.id, revs: result.revs });
@@ -125,8 +157,7 @@ export async function commitEdits(
   // Firestore takes no read after a write, so nothing is written until every edit has been tried.
   for (const [path, record] of writes) {
     const stored = await read(path);
-    const changed = Object.entries(record).filter(([field, value]) => !isEqual(stored?.[field], value));
-    if (stored && !record.deleted) transaction.update(path, Object.fromEntries(changed));
+    if (stored && !record.deleted) transaction.update(path, getChangedFields(stored, record));
     else transaction.set(path, record);
   }
   receipts.forEach((revs, path) =>
