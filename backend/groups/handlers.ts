@@ -1,3 +1,4 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { findByCode } from '@/backend/codes';
 import type { CoachContext, Handlers } from '@/backend/context';
 import { readGroupLinks } from '@/backend/groups/group-links';
@@ -19,9 +20,9 @@ async function callersGroup({ db, uid }: CoachContext, groupId: string): Promise
   return requireMember((await db.doc(`coachGroups/${groupId}`).get()).data(), uid);
 }
 
-async function requireRoomForGroup({ db, uid }: CoachContext, groupId: string): Promise<void> {
-  const { docs } = await groupsOf(db, uid).select().get();
-  if (docs.filter(({ id }) => id !== groupId).length >= LIMITS.groupsPerCoach)
+async function requireRoomForGroup({ db, uid }: CoachContext, transaction: Transaction): Promise<void> {
+  const { size: groupCount } = await transaction.get(groupsOf(db, uid).select());
+  if (groupCount >= LIMITS.groupsPerCoach)
     refuse('limit', `A coach can be in at most ${LIMITS.groupsPerCoach} groups.`);
 }
 
@@ -29,7 +30,6 @@ export const groupHandlers: Handlers<typeof groupCallables> = {
   async createGroup({ name }, context) {
     const { db, uid } = context;
     const reference = db.collection('coachGroups').doc();
-    await requireRoomForGroup(context, reference.id);
     const memberNames = { [uid]: await memberName(db, uid) };
     const group: CoachGroup = {
       id: reference.id,
@@ -39,6 +39,7 @@ export const groupHandlers: Handlers<typeof groupCallables> = {
       memberNames,
     };
     await db.runTransaction(async (transaction) => {
+      await requireRoomForGroup(context, transaction);
       await replaceInvite(db, transaction, group);
       transaction.create(reference, group);
     });
@@ -49,7 +50,6 @@ export const groupHandlers: Handlers<typeof groupCallables> = {
     const { db, uid } = context;
     const invite = await findByCode(context, db.collection('invites'), inviteCode, INVITE_CODE_LENGTH);
     const reference = db.doc(`coachGroups/${invite.get('groupId')}`);
-    await requireRoomForGroup(context, reference.id);
     const name = await memberName(db, uid);
     await db.runTransaction(async (transaction) => {
       const [currentInvite, stored] = await transaction.getAll(invite.ref, reference);
@@ -57,6 +57,7 @@ export const groupHandlers: Handlers<typeof groupCallables> = {
       if (!currentInvite?.exists || !group)
         refuse('ended', 'That code has just been replaced. Ask for the new one.');
       if (group.memberIds.includes(uid)) return;
+      await requireRoomForGroup(context, transaction);
       if (group.memberIds.length >= LIMITS.coachesPerGroup) {
         refuse('limit', `A group holds at most ${LIMITS.coachesPerGroup} coaches.`);
       }

@@ -3,6 +3,7 @@ import { randomCode, unusedCode } from '@/backend/codes';
 import type { CoachContext } from '@/backend/context';
 import { deleteAll, drainQuery, nextRevision, readRecord } from '@/backend/records';
 import { refuse } from '@/backend/refuse';
+import { titleSchema } from '@/types/fields';
 import { type CoachGroup, coachGroupSchema } from '@/types/group';
 import { SHAREABLE_KINDS } from '@/types/records';
 import { INVITE_CODE_LENGTH } from '@/utils/codes';
@@ -19,7 +20,8 @@ const invitesTo = (db: Firestore, groupId: string): Query =>
 
 export async function memberName(db: Firestore, uid: string): Promise<string> {
   const coach = await readRecord(db, uid, 'coaches', uid);
-  return coach ? coachName(coach) : 'Coach';
+  // An overlong name would make the group fail `coachGroupSchema`, and its owner could no longer manage it.
+  return titleSchema.safeParse(coach && coachName(coach)).data ?? 'Coach';
 }
 
 export async function refreshMemberName(db: Firestore, uid: string): Promise<void> {
@@ -94,7 +96,8 @@ export async function deleteGroup(
   for (const kind of SHAREABLE_KINDS) {
     await drainQuery(
       db.collection(collectionPath(ownerId, kind)).where('groupId', '==', id),
-      (batch, { ref }) => batch.update(ref, { groupId: null, ...nextRevision(ownerId) }),
+      (batch, { ref, updateTime }) =>
+        batch.update(ref, { groupId: null, ...nextRevision(ownerId) }, { lastUpdateTime: updateTime }),
     );
   }
   await db.doc(`coachGroups/${id}`).delete();

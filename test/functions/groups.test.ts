@@ -84,6 +84,17 @@ describe('joining', () => {
     expect(await groupHandlers.joinGroup({ inviteCode: ownCode }, caller)).toEqual({ groupId });
   });
 
+  test('of three concurrent requests for a thirtieth group, one succeeds', async () => {
+    const caller = inProcess();
+    const createGroup = () => groupHandlers.createGroup({ name: 'Staff' }, caller);
+    for (let groupCount = 0; groupCount < 29; groupCount += 1) await createGroup();
+
+    const results = await Promise.allSettled([createGroup(), createGroup(), createGroup()]);
+    expect(results.flatMap(({ reason }) => reason?.details ?? [])).toEqual(
+      Array(2).fill(refusal('limit', '30 groups')),
+    );
+  });
+
   test("a coach's new name reaches their groups", async () => {
     const [owner, member] = await coaches(2);
     const groupId = await newGroup(owner, member);
@@ -106,6 +117,16 @@ describe('going', () => {
     const invites = await invitesOf(groupId);
     expect(invites).toHaveLength(1);
     expect(await member.call('joinGroup', { inviteCode: invites[0] })).toEqual({ groupId });
+  });
+
+  test('a member with no display name and a very long email address can be removed', async () => {
+    const [owner, member] = await coaches(2);
+    const { groupId } = await staffed(owner, member);
+    const email = `${'x'.repeat(250)}@example.test`;
+    await member.edit(updateRecord('coaches', member.uid, { displayName: '', email }));
+
+    await owner.call('removeMember', { groupId, memberId: member.uid });
+    expect((await storedGroup(groupId)).memberIds).toEqual([owner.uid]);
   });
 
   test('deleting a group ends its invite and un-shares its content, and no other', async () => {
