@@ -1,12 +1,13 @@
 import * as logger from 'firebase-functions/logger';
 import { spendAllowance } from '@/backend/ai/allowance';
 import { ModelUnreachedError, type Question } from '@/backend/ai/model';
-import { withholdNames } from '@/backend/ai/withhold-names';
 import type { CoachContext } from '@/backend/context';
+import { groupsOf } from '@/backend/groups/membership';
 import { refuse } from '@/backend/refuse';
 import { AI_LIMITS } from '@/constants/ai';
 import { MESSAGES } from '@/constants/messages';
 import { collectionPath } from '@/utils/edits/records';
+import { withholdNames } from '@/utils/team/withhold-names';
 
 async function readAthleteNames({ db }: CoachContext, ownerId: string): Promise<string[]> {
   const most = AI_LIMITS.athletesPerRoster;
@@ -17,6 +18,12 @@ async function readAthleteNames({ db }: CoachContext, ownerId: string): Promise<
     .get();
   if (docs.length > most) refuse('invalid', `AI works with rosters of up to ${most} athletes.`);
   return docs.map((athlete) => String(athlete.get('name')));
+}
+
+/** An assistant's own plans and drills name the athletes of the head coaches whom they assist. */
+async function readRosterOwnerIds({ db, uid }: CoachContext, ownerId: string): Promise<string[]> {
+  const { docs: groups } = await groupsOf(db, uid).select('ownerId').get();
+  return [...new Set([ownerId, uid, ...groups.map((group) => String(group.get('ownerId')))])];
 }
 
 /**
@@ -30,9 +37,8 @@ export async function askModel<Answer, Result>(
 ): Promise<Result> {
   const deadline = AbortSignal.timeout(AI_LIMITS.modelTimeoutMs);
   const { read, ...prompt } = await prepare();
-  const rosters = await Promise.all(
-    [...new Set([ownerId, context.uid])].map((id) => readAthleteNames(context, id)),
-  );
+  const rosterOwnerIds = await readRosterOwnerIds(context, ownerId);
+  const rosters = await Promise.all(rosterOwnerIds.map((id) => readAthleteNames(context, id)));
   const data = withholdNames(prompt.data, rosters.flat());
 
   const refund = await spendAllowance(context);

@@ -123,6 +123,16 @@ it("sends no athlete's name and nothing private to any of the three", async () =
   );
 });
 
+it("withholds the head coach's athletes from an assistant's own drill", async () => {
+  const assistant = await newCoach();
+  await newGroup(owner, assistant);
+  await assistant.seed(make('drills', 'own', { description: 'Maya Chen starts.' }));
+  const context = await contextFor(assistant);
+
+  await aiHandlers.drillFeedback({ ownerId: assistant.uid, drillId: 'own' }, context);
+  expect(context.prompts[0].data.description).toBe('[player] [player] starts.');
+});
+
 it("plans for an assistant from the group's drills and their own, and the owner gets the plan", async () => {
   const context = await contextFor(member);
   const draft = await generate(context, { seasonId: 'private' });

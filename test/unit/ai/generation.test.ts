@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { generationQuestion } from '@/backend/ai/generation-question';
 import { shortened } from '@/backend/ai/shortlist';
-import { withholdNames } from '@/backend/ai/withhold-names';
+import { withholdNames } from '@/utils/team/withhold-names';
 import { STARTER_DRILLS } from '@/content/drills';
 import { asRecord, blocksOf, make } from '@/test/support/records';
 import { briefOf, ownDrill, writtenBlock } from '@/test/unit/ai/fixtures';

@@ -1,7 +1,7 @@
 const PLACEHOLDER = '[player]';
 const WORD = /[\p{L}\p{M}]+/gu;
 /** Scripts that put no space between a name and what follows it. */
-const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
+export const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
 
 /** Fields whose values are ours, which must survive an athlete called Plan or Game. */
 const OUR_FIELDS = ['id', 'kind', 'scope', 'ageGroup'];
