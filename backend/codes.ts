@@ -3,6 +3,7 @@ import type { CollectionReference, DocumentSnapshot, Transaction } from 'firebas
 import type { PublicContext } from '@/backend/context';
 import { hourlyLimit } from '@/backend/counters';
 import { refuse } from '@/backend/refuse';
+import { runSerially } from '@/backend/run-serially';
 import { LIMITS } from '@/constants/limits';
 import { CODE_SYMBOLS, codeFormat, isCode, normalizeCode } from '@/utils/codes';
 
@@ -39,9 +40,12 @@ export async function findByCode(
   if (!isCode(code, length)) refuse('invalid', codeFormat(length));
 
   const misses = hourlyLimit(context, `wrong code ${context.callerAddress}`, LIMITS.wrongCodesPerHour);
-  const [found, isLockedOut] = await Promise.all([codes.doc(code).get(), misses.isReached()]);
-  if (isLockedOut || (!found.exists && !(await misses.take()))) {
-    refuse('limit', `That's ${LIMITS.wrongCodesPerHour} wrong codes. Try again in an hour.`);
-  }
-  return found.exists ? found : refuse('notFound', "We don't know that code. Check it and try again.");
+  // Concurrent lookups would all read the counter before any miss among them had been counted.
+  return runSerially(context.callerAddress, async () => {
+    const [found, isLockedOut] = await Promise.all([codes.doc(code).get(), misses.isReached()]);
+    if (isLockedOut || (!found.exists && !(await misses.take()))) {
+      refuse('limit', `That's ${LIMITS.wrongCodesPerHour} wrong codes. Try again in an hour.`);
+    }
+    return found.exists ? found : refuse('notFound', "We don't know that code. Check it and try again.");
+  });
 }

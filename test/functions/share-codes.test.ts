@@ -135,6 +135,17 @@ test('20 wrong codes shut one caller out for the hour; right and malformed ones 
   expect(await tryCode(code, { ...context, clock: () => now + 3_600_000 })).toBe('opened');
 });
 
+test('a right code is refused when 20 wrong ones from its caller are still in flight', async () => {
+  const { code } = await shared();
+  const context = await contextAt(Date.now());
+  const codes = [...Array.from({ length: 20 }, () => randomCode(6)), code];
+
+  const results = await Promise.allSettled(
+    codes.map((typed) => familyHandlers.getSharedPlan({ code: typed }, context)),
+  );
+  expect(results.at(-1)).toMatchObject({ reason: { details: { reason: 'limit' } } });
+});
+
 test('the latest answer wins, and only a linked athlete can give one', async () => {
   const { coach, code } = await shared();
   const answer = (athleteId, state) => newVisitor().call('setAttendance', { code, athleteId, state });

@@ -35,3 +35,13 @@ test("the caller's address is counted from the right, past our own proxies", () 
   expect(callerAddress('made-up, 203.0.113.7, 198.51.100.1', 1)).toBe('203.0.113.7');
   expect(callerAddress(undefined, 0)).toBe('unknown');
 });
+
+test('IPv6 addresses count as one caller only within a /56 network', () => {
+  const caller = callerAddress('2001:db8:0:100::1', 0);
+  expect(callerAddress('2001:DB8:0:1ff:a:b:c:d', 0)).toBe(caller);
+  expect(callerAddress('2001:db8:0:200::1', 0)).not.toBe(caller);
+});
+
+test('an IPv4-mapped IPv6 address counts as its IPv4 address', () => {
+  expect(callerAddress('::ffff:203.0.113.7', 0)).toBe('203.0.113.7');
+});
