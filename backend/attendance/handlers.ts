@@ -19,7 +19,7 @@ export const attendanceHandlers: Handlers<typeof attendanceCallables> = {
       refuse('denied', 'This practice has been deleted or is no longer shared with you.');
     }
     const changedAt = clock();
-    await recordAnswer(db, practice, athleteId, state, changedAt);
+    await recordAnswer(db, ownerId, [practice], { athleteId, state, changedAt });
     return { changedAt };
   },
 };

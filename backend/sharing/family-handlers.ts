@@ -2,7 +2,7 @@ import { recordAnswer } from '@/backend/attendance/answers';
 import type { Handlers } from '@/backend/context';
 import { readRecord, readRecords } from '@/backend/records';
 import { refuse } from '@/backend/refuse';
-import { byId, readRosters } from '@/backend/sharing/rosters';
+import { byId } from '@/backend/sharing/rosters';
 import { planOfCode } from '@/backend/sharing/share-codes';
 import { readSharedPlan } from '@/backend/sharing/shared-plan';
 import { openTeamLink } from '@/backend/sharing/team-links';
@@ -22,7 +22,7 @@ export const familyHandlers: Handlers<typeof familyCallables> = {
   async setAttendance({ code, athleteId, state }, context) {
     const plan = await planOfCode(context, code);
     if (plan.cancelled) refuse('denied', CANCELED);
-    await recordAnswer(context.db, plan, athleteId, state, context.clock());
+    await recordAnswer(context.db, plan.ownerId, [plan], { athleteId, state, changedAt: context.clock() });
     return null;
   },
 
@@ -54,14 +54,7 @@ export const familyHandlers: Handlers<typeof familyCallables> = {
         entry && isUpcoming(season, clock())(entry) && practiceOf(entry.plan, entry.event, season);
       return practice || refuse('denied', 'That practice is no longer on the schedule.');
     });
-    const rosters = await readRosters(db, season.ownerId, practices);
-    // If a date would refuse this athlete it is tried alone, so that its refusal comes before any write.
-    const closed = practices.find((practice) => !rosters.of(practice)?.some(({ id }) => id === athleteId));
-    await Promise.all(
-      (closed ? [closed] : practices).map((practice) =>
-        recordAnswer(db, practice, athleteId, state, clock()),
-      ),
-    );
+    await recordAnswer(db, season.ownerId, practices, { athleteId, state, changedAt: clock() });
     return null;
   },
 };

@@ -97,6 +97,15 @@ test('one answer covers many dates or none, and waits for the plan', async () =>
   );
 });
 
+test('an answer for many dates is one commit, so a failure cannot save a part of it', async () => {
+  const planIds = ['a', 'b', 'c'];
+  const { coach, token } = await linked(planIds.map((id, index) => practice(id, inDays(index + 2))));
+  await family.call('setTeamAttendance', { token, planIds, athleteId: 'maya', state: 'out' });
+
+  const { docs } = await (await admin()).db.collection(`coaches/${coach.uid}/attendance`).get();
+  expect(docs.map(({ updateTime }) => updateTime)).toEqual(Array(3).fill(docs[0].updateTime));
+});
+
 test('a long season lists its next 100 dates, counts the rest, and takes an answer for all that it lists', async () => {
   const { coach, token } = await linked(
     Array.from({ length: 103 }, (_, day) => practice(`p${day}`, inDays(day + 2))),
