@@ -45,7 +45,8 @@ export async function requestMagicLink(
   // Browsers never send the fragment, so the token reaches no web server's log.
   const link = new URL(`/link#${token}`, settings.WEB_URL).href;
   await mailer.send(linkMail(email, purpose, link)).catch((error: Error) => {
-    logger.error(`Couldn't mail a sign-in link: ${error.message}`);
+    // A mail server's rejection quotes the recipient's address.
+    logger.error(`Couldn't mail a sign-in link: ${error.message.replaceAll(email, '[recipient]')}`);
     refuse('failed', "We couldn't send the email. Try again in a few minutes.");
   });
   return null;
