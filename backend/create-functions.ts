@@ -61,7 +61,7 @@ export function createFunctions(
   let shared: Omit<PublicContext, 'callerAddress'>;
   // A deploy loads this file without its settings, so they are read when an instance starts.
   onInit(() => {
-    const settings = readSettings();
+    const settings = readSettings(process.env);
     const app = initializeApp();
     shared = { ...createServices(settings), settings, db: getFirestore(app), auth: getAuth(app) };
   });

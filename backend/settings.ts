@@ -14,6 +14,6 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export function readSettings(): Settings {
-  return parseSettings(settingsSchema, process.env);
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  return parseSettings(settingsSchema, environment);
 }
