@@ -10,7 +10,7 @@ const BLOCKED_CONNECTIVITY_PROBE = /cleardot\.gif.*Content Security Policy/;
 
 const isNetworkError = (text) => FAILED_REQUEST.test(text) || BLOCKED_CONNECTIVITY_PROBE.test(text);
 
-function collectErrors(context, errors) {
+export function collectErrors(context, errors) {
   context.on('weberror', (event) => errors.push(event.error().stack ?? String(event.error())));
   context.on('console', (message) => {
     if (message.type() === 'error' && !isNetworkError(message.text())) errors.push(message.text());
