@@ -78,6 +78,11 @@ test("another coach's ids in a plan bring nothing of theirs, and that coach gets
   await expect(other.call('getGroupLinks', { groupId })).rejects.toMatchObject({ reason: 'denied' });
 });
 
+test('a removed member gets no links', async () => {
+  await owner.call('removeMember', { groupId, memberId: member.uid });
+  await expect(links()).rejects.toMatchObject({ reason: 'denied' });
+});
+
 test.each([
   ['a private location', () => updateRecord('plans', 'plan', { locationId: 'home' })],
   ['a private location in a new plan', () => make('plans', 'new', { groupId, locationId: 'home' })],

@@ -120,6 +120,16 @@ describe.each([
   });
 });
 
+test("the group lists one unplanned practice's answers only through its season", async () => {
+  const path = collectionPath('owner', 'attendance');
+  expect(await whoLists({ path, where: where({ planId: 'unplanned', seasonId: 'season' }) })).toEqual(GROUP);
+  expect(await whoLists({ path, where: where({ planId: 'unplanned' }) })).toEqual(OWNER);
+});
+
+test('only the owner lists every answer, as the export does', async () => {
+  expect(await whoLists({ path: collectionPath('owner', 'attendance') })).toEqual(OWNER);
+});
+
 test.each(['coachGroups', 'invites', 'shareCodes', 'teamLinks'])('nobody lists all %s', async (path) => {
   expect(await whoLists({ path })).toEqual(NOBODY);
 });
