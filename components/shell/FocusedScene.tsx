@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-/** On the web the tabs behind the open one stay in the page, where the keyboard could still reach them. */
+/** On the web unfocused tabs and screens stay in the DOM, where the keyboard could still reach them. */
 export function FocusedScene({ children }: { children: ReactNode }): ReactNode {
   const isBehind = !useIsFocused() && Platform.OS === 'web';
   return <View style={[styles.scene, isBehind && behind]}>{children}</View>;

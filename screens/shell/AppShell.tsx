@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
+import { FocusedScene } from '@/components/shell/FocusedScene';
 import { Notices } from '@/components/ui/Notices';
 import { PaperTheme } from '@/components/ui/PaperTheme';
 import { colors } from '@/constants/theme';
@@ -20,7 +21,10 @@ export function AppShell(): ReactNode {
         <PaperTheme>
           <ThemeProvider value={navigationTheme}>
             <StatusBar style="light" />
-            <Stack screenOptions={STACK_OPTIONS} />
+            <Stack
+              screenOptions={STACK_OPTIONS}
+              screenLayout={({ children }) => <FocusedScene>{children}</FocusedScene>}
+            />
             <Notices />
           </ThemeProvider>
         </PaperTheme>

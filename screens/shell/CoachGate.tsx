@@ -1,5 +1,6 @@
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { FocusedScene } from '@/components/shell/FocusedScene';
 import { Spinner } from '@/components/ui/Progress';
 import { useMarkQueue } from '@/hooks/team/use-marks';
 import { useAccount } from '@/hooks/use-account';
@@ -20,7 +21,11 @@ function ProfileGate(): ReactNode {
   return (
     <Stack
       screenOptions={STACK_OPTIONS}
-      screenLayout={({ route, children }) => <LoadGate routeName={route.name}>{children}</LoadGate>}
+      screenLayout={({ route, children }) => (
+        <FocusedScene>
+          <LoadGate routeName={route.name}>{children}</LoadGate>
+        </FocusedScene>
+      )}
     />
   );
 }
