@@ -14,7 +14,7 @@ const MAY_IMPORT = {
   backend: CORE,
   viewer: CORE,
   content: CORE,
-  scripts: CORE,
+  scripts: [...CORE, 'backend'],
 };
 const FOLDERS = [...Object.keys(MAY_IMPORT), 'dev', 'test'];
 

@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs';
-import { copyFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
+import { parseEnv } from 'node:util';
+import { readSettings } from '@/backend/settings';
 import { buildWeb } from '@/scripts/build-web';
 import { bundleFunctions } from '@/scripts/bundle-functions';
 import { runCommand, runExpo } from '@/scripts/run';
@@ -14,6 +16,8 @@ runCommand(async () => {
   if (existsSync(APP_SETTINGS)) process.loadEnvFile(APP_SETTINGS);
   const hasSettings = Object.keys(appSettingsSchema.shape).some((name) => process.env[name]);
   if (hasSettings) parseSettings(appSettingsSchema, process.env);
+  // `firebase deploy` doesn't validate these, and an invalid one fails every call.
+  if (existsSync(FUNCTION_SETTINGS)) readSettings(parseEnv(await readFile(FUNCTION_SETTINGS, 'utf8')));
 
   await rm('dist', { recursive: true, force: true });
   await bundleFunctions('backend/index.ts', 'dist/functions');

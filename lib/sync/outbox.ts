@@ -6,7 +6,6 @@ import { type QueuedEdit, queuedEditSchema } from '@/types/outbox';
 import type { KindedRecord } from '@/types/records';
 import { newId } from '@/utils/ids';
 
-const WRITES_PER_COMMIT = 450;
 const SEQUENCE_DIGITS = 15;
 
 interface Listeners {
@@ -79,7 +78,7 @@ export class Outbox {
         return;
       }
       writes += entry.edit.changes.length + 1;
-      if (writes <= WRITES_PER_COMMIT && batch.length < LIMITS.editsPerCommit) batch.push(entry);
+      if (writes <= LIMITS.writesPerCommit && batch.length < LIMITS.editsPerCommit) batch.push(entry);
     });
     const firstSent = batch.filter(({ delivery }) => delivery.state === 'waiting');
     await this.write(
