@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { KeyValueStore, StoreWrite } from '@/lib/storage/key-value-store';
+import { type KeyValueStore, MAX_VALUE_BYTES, type StoreWrite } from '@/lib/storage/key-value-store';
+import { countUtf8Bytes } from '@/utils/byte-count';
 import { splitIntoChunks } from '@/utils/lists';
 
 /** `multiGet` deduplicates its keys in quadratic time. */
@@ -24,6 +25,10 @@ export const deviceStore: KeyValueStore = {
   entries: async (prefix) => (await readEntries(await keysUnder(prefix))).filter(hasValue),
   async write(writes) {
     const kept = writes.filter(hasValue);
+    for (const [key, value] of kept) {
+      if (countUtf8Bytes(value) > MAX_VALUE_BYTES)
+        throw new Error(`Value of ${key} exceeds ${MAX_VALUE_BYTES} bytes.`);
+    }
     const removed = writes.filter((entry) => !hasValue(entry)).map(([key]) => key);
     // AsyncStorage rejects an empty list.
     await Promise.all([

@@ -1,3 +1,6 @@
+/** Android's AsyncStorage writes a larger value, but then fails every read that includes it (2 MiB cursor window). */
+export const MAX_VALUE_BYTES = 2_000_000;
+
 /** A null value removes its key. */
 export type StoreWrite = readonly [key: string, value: string | null];
 

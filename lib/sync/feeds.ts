@@ -3,8 +3,8 @@ import { followContent } from '@/lib/sync/content-feed';
 import type { GroupFeeds } from '@/lib/sync/group-feeds';
 import { type Mirror, OWN_FEED, wholeRecords } from '@/lib/sync/mirror';
 import { followOwnRecords } from '@/lib/sync/own-feeds';
-import type { Server, ServerQuery, Stop } from '@/lib/sync/ports';
-import type { SavedQuery } from '@/lib/sync/saved-queries';
+import type { Server, Stop } from '@/lib/sync/ports';
+import type { SavedQueries } from '@/lib/sync/saved-queries';
 import type { WorkspaceState } from '@/lib/sync/workspace-state';
 import { CONTENT_SCHEMAS, type ContentKind } from '@/types/content';
 import { coachGroupSchema } from '@/types/group';
@@ -12,28 +12,35 @@ import { RECORD_KINDS } from '@/types/records';
 import { recordPath } from '@/utils/edits/records';
 import { parseEach } from '@/utils/validation';
 
-interface Needs {
+interface Needs extends SavedQueries {
   readonly uid: string;
   readonly server: Server;
   readonly cache: KeyValueStore;
   readonly mirror: Mirror;
   readonly groupFeeds: GroupFeeds;
-  savedQuery(query: ServerQuery): SavedQuery;
   publish(state: Partial<WorkspaceState>): void;
   onReach(isReached: boolean): void;
 }
 
 async function followGroups(
-  { uid, groupFeeds, savedQuery, publish }: Needs,
+  { uid, groupFeeds, savedQuery, purgeQueries, publish }: Needs,
   onWhole: () => void,
 ): Promise<Stop[]> {
   const query = savedQuery({ path: 'coachGroups', where: [['memberIds', 'array-contains', uid]] });
+  let previousOwnerIds: string[] = [];
   const onGroups = (): void => {
     const { documents } = query.result.getState();
     const groups = parseEach(coachGroupSchema, documents ?? []);
     publish({ groups });
     if (documents) onWhole();
-    groupFeeds.follow(groups.filter(({ ownerId }) => ownerId !== uid));
+    const joinedGroups = groups.filter(({ ownerId }) => ownerId !== uid);
+    groupFeeds.follow(joinedGroups);
+
+    const ownerIds = joinedGroups.map(({ ownerId }) => ownerId);
+    for (const ownerId of previousOwnerIds) {
+      if (!ownerIds.includes(ownerId)) purgeQueries(`${recordPath(ownerId, 'coaches', ownerId)}/`);
+    }
+    previousOwnerIds = ownerIds;
   };
   await query.restored;
   onGroups();

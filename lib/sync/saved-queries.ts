@@ -54,12 +54,21 @@ function createSavedQuery(server: Server, cache: KeyValueStore, key: string, que
   };
 }
 
+export interface SavedQueries {
+  savedQuery(query: ServerQuery): SavedQuery;
+  /** Deletes the cached results of each query whose path starts with `pathPrefix`. */
+  purgeQueries(pathPrefix: string): void;
+}
+
 /** Live queries on documents that only the server writes. The last answer to each is kept for offline use. */
-export function createSavedQueries(server: Server, cache: KeyValueStore): (query: ServerQuery) => SavedQuery {
+export function createSavedQueries(server: Server, cache: KeyValueStore): SavedQueries {
   const queries = new Map<string, SavedQuery>();
-  return (query) => {
-    const key = JSON.stringify([query.path, query.where]);
-    if (!queries.has(key)) queries.set(key, createSavedQuery(server, cache, key, query));
-    return queries.get(key)!;
+  return {
+    savedQuery(query) {
+      const key = `${query.path}?${JSON.stringify(query.where ?? [])}`;
+      if (!queries.has(key)) queries.set(key, createSavedQuery(server, cache, key, query));
+      return queries.get(key)!;
+    },
+    purgeQueries: (pathPrefix) => void cache.clear(pathPrefix),
   };
 }

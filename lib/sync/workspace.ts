@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { type KeyValueStore, parseJson, within } from '@/lib/storage/key-value-store';
+import { type KeyValueStore, MAX_VALUE_BYTES, parseJson, within } from '@/lib/storage/key-value-store';
 import { openCoachStorage } from '@/lib/sync/coach-storage';
 import { startFeeds } from '@/lib/sync/feeds';
 import { GroupFeeds } from '@/lib/sync/group-feeds';
@@ -15,12 +15,21 @@ import { INITIAL_STATE, type WorkspaceState } from '@/lib/sync/workspace-state';
 import type { RecordChange, Refusal } from '@/types/edit';
 import type { QueuedEdit } from '@/types/outbox';
 import type { AnyRecord } from '@/types/records';
+import { countUtf8Bytes } from '@/utils/byte-count';
 import { tryChanges } from '@/utils/edits/try-changes';
 
 const NOT_LOADED_REFUSAL: Refusal = {
   reason: 'invalid',
   message: 'Your plans are still opening. Try again in a moment.',
 };
+
+const TOO_LARGE_REFUSAL: Refusal = {
+  reason: 'invalid',
+  message: 'That changes too much to save at once. Try it in smaller parts.',
+};
+
+/** Reserves space in the stored outbox entry for its id and delivery state. */
+const MAX_QUEUED_EDIT_BYTES = MAX_VALUE_BYTES - 50_000;
 
 /** One coach's data on this device: the mirror with their unsent edits on top. */
 export interface Workspace {
@@ -54,7 +63,7 @@ export async function openWorkspace(
   const state = createStore(() => INITIAL_STATE);
   const { cache, kept, discardCache } = openCoachStorage(device, uid);
   const deviceValues = within(kept, 'device');
-  const savedQuery = createSavedQueries(server, within(cache, 'queries'));
+  const { savedQuery, purgeQueries } = createSavedQueries(server, within(cache, 'queries'));
   const mirror = new Mirror(within(cache, 'records'), new StartupIndex(cache), (keys) => {
     show(keys);
     dropArrived();
@@ -106,7 +115,17 @@ export async function openWorkspace(
     show(mirror.keys());
     const publish = state.setState;
     stops.push(
-      ...(await startFeeds({ uid, server, cache, mirror, groupFeeds, savedQuery, publish, onReach })),
+      ...(await startFeeds({
+        uid,
+        server,
+        cache,
+        mirror,
+        groupFeeds,
+        savedQuery,
+        purgeQueries,
+        publish,
+        onReach,
+      })),
       // Sending here covers an announcing tab that is closed before it sends.
       tabs.onAnnouncement(
         () => void catchUpWithTabs().then(() => outbox.unsent().length > 0 && sender.sendSoon()),
@@ -141,6 +160,8 @@ export async function openWorkspace(
         namedOwnerId ?? changes.map(({ kind, id }) => tables[kind].get(id)).find(Boolean)?.ownerId ?? uid;
       const outcome = tryChanges(tables, changes, { ownerId, updatedBy: uid, updatedAt: Date.now() });
       if ('refusal' in outcome) return outcome.refusal;
+      if (countUtf8Bytes(JSON.stringify([changes, outcome.results])) > MAX_QUEUED_EDIT_BYTES)
+        return TOO_LARGE_REFUSAL;
       void outbox.add({ ownerId, changes }, outcome.results);
       sender.sendSoon();
       return null;

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { make } from '@/test/support/records';
+import { blocksOf, make } from '@/test/support/records';
 import { newClub, newDevice, pass, STAFF } from '@/test/unit/sync/devices';
 import { deleteRecord, updateRecord } from '@/utils/edits/changes';
 import { copyAsOwn, groupRefused } from '@/utils/edits/refused-edits';
@@ -133,6 +133,27 @@ test("leaving a group purges its content from the member's device", async () => 
   await pass(1000);
   expect(assistant.plan()).toBeUndefined();
   expect([...assistant.store.data.values()].join()).not.toContain('Tuesday practice');
+});
+
+test("leaving a group purges its cached attendance from the member's device", async () => {
+  const assistant = await newDevice(server, 'assistant');
+  const getStoredText = () => [...assistant.store.data.values()].join();
+  server.put('coaches/head/attendance/plan.maya', { id: 'plan.maya', state: 'out' });
+  const stopWatching = assistant.workspace.savedQuery({ path: 'coaches/head/attendance' }).watch();
+  await pass(1000);
+  stopWatching();
+  expect(getStoredText()).toContain('plan.maya');
+
+  server.put('coachGroups/staff', { ...STAFF, memberIds: ['head'] });
+  await pass(1000);
+  expect(getStoredText()).not.toContain('plan.maya');
+});
+
+test('an edit that exceeds the storage value limit is refused', () => {
+  const blocks = blocksOf(...Array(60).fill({ notes: 'x'.repeat(2000) }));
+  const changes = Array.from({ length: 10 }, (_, index) => make('plans', `large${index}`, { blocks }));
+  expect(head.save(changes).message).toContain('too much to save at once');
+  expect(head.state().unsentCount).toBe(0);
 });
 
 test('signing out clears the mirror and keeps the outbox', async () => {
