@@ -10,3 +10,6 @@ export async function handOver(name: string, mimeType: string, text: string): Pr
   // Safari reads the address only after the user has answered its prompt.
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+/** A browser downloads an export, so the app holds no copy to delete. */
+export function deleteExportedFiles(): void {}

@@ -1,6 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { type FilePrintOptions, printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { createExportDirectory } from '@/lib/files/export-directory';
 import { foldWords } from '@/utils/import/words';
 import { PAGE_MARGIN, PAPER_SIZES, type Printout } from '@/utils/print/paper';
 
@@ -26,7 +27,7 @@ export const printer: Printer = {
   async savePdf(page) {
     const name = `${foldWords(page.title).replaceAll(' ', '-').slice(0, 60) || 'practice'}.pdf`;
     const file = new File((await printToFileAsync(optionsFor(page))).uri);
-    await file.move(new File(Paths.cache, name), { overwrite: true });
+    await file.move(new File(createExportDirectory(), name), { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
   },
 };

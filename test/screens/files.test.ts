@@ -118,7 +118,7 @@ describe('export', () => {
     await exportCalendar();
 
     expect(getSharedFile()).toMatchObject({
-      uri: 'file:///cache/Spring.ics',
+      uri: 'file:///cache/exports/Spring.ics',
       contents: expect.stringContaining('SUMMARY:Home game'),
     });
   });
@@ -134,10 +134,20 @@ describe('export', () => {
     expect(openLayerCount).toBe(0);
   });
 
+  test('is deleted on sign-out', async () => {
+    await renderApp('/settings');
+    await pressControls('Export my data');
+    expect(files.size).toBe(1);
+
+    await pressControls('Sign out', 'Sign out');
+
+    expect(files.size).toBe(0);
+  });
+
   test('leaves characters that are illegal in a URI out of the file name', async () => {
     await saveFile('Otters [U14] {A}', 'ics', 'text/calendar', '');
 
-    expect(getSharedFile().uri).toBe('file:///cache/Otters-U14-A-.ics');
+    expect(getSharedFile().uri).toBe('file:///cache/exports/Otters-U14-A-.ics');
   });
 });
 
