@@ -9,10 +9,16 @@ export interface ModalLayerProps {
 }
 
 /** A transparent, edge-to-edge `Modal` with no animation. */
-export function NativeModal({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
+export function NativeModal({
+  label,
+  onRequestClose,
+  isAriaHidden,
+  children,
+}: ModalLayerProps & { isAriaHidden?: boolean }): ReactNode {
   return (
     <Modal
       aria-label={label}
+      aria-hidden={isAriaHidden}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.snug,
   },
   floatingHeader: { paddingTop: space.gutter },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: space.gutter, padding: space.gutter, paddingTop: space.xs },
   footer: {
     gap: space.sm,
