@@ -20,6 +20,12 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BLACK },
     // The roster stays out of device backups; it comes back from the server.
     allowBackup: false,
+    // Expo's template requests these. Files go through the system picker and share sheet, which need none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
@@ -29,7 +35,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    'expo-localization',
+    // The UI is English only, and a mirrored layout would misplace the designer's absolutely positioned objects.
+    ['expo-localization', { supportsRTL: false }],
   ],
 };
 
