@@ -4,7 +4,7 @@ import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { measure, useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 import { isWorkletFunction, scheduleOnRN } from 'react-native-worklets';
-import { pressControls, readServerRecord, renderApp, runAndFlush } from './support/app';
+import { enterText, pressControls, readServerRecord, renderApp, runAndFlush } from './support/app';
 import { seedClub } from './support/seed';
 import { ObjectTool } from '@/components/designer/ObjectTool';
 
@@ -79,6 +79,15 @@ test('dragging with a line tool saves a line', async () => {
   await dragFromPlayer(100);
 
   expect((await readFirstStep()).lines).toMatchObject([{ kind: 'pass' }]);
+});
+
+test("a tapped player's label sheet saves its label", async () => {
+  const tap = getCanvasGestures().find(({ handlerName }) => handlerName === 'TapGestureHandler');
+  await runAndFlush(() => fireGestureHandler(tap, [getPlayerCenter()]));
+  await pressControls('Label');
+  await enterText('Label', 'PG');
+
+  expect((await readFirstStep()).objects[0].label).toBe('PG');
 });
 
 describe('only worklets are called from', () => {

@@ -1,5 +1,6 @@
+import NetInfo from '@react-native-community/netinfo';
 import { fireEvent } from '@testing-library/react-native';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, Share } from 'react-native';
 import {
   enterText,
   getModalLayers,
@@ -61,6 +62,7 @@ const SHEETS = [
   ['/connect', ['Import'], 'Choose a file'],
   ['/connect', ['Maya Chen', 'Delete'], 'Delete Maya Chen?'],
   ['/connect', ['Season attendance'], 'Export as CSV'],
+  ['/connect?view=attendance', ['Team link'], 'Generate link'],
   ['/connect?view=coaches', ['New coach group'], 'Create group'],
   ['/connect?view=coaches', ['Join with a code'], 'Invite code'],
   ['/attendance/plan', ['Roster groups', 'New roster group'], 'Zoë Laurent'],
@@ -113,6 +115,34 @@ test('a draft plan opens the swap sheet', async () => {
   expect(getTopLayer().getByText('Swap warmup')).toBeOnTheScreen();
 });
 
+test('a pasted schedule with ambiguous dates opens the date order sheet', async () => {
+  await renderApp('/season');
+  await pressControls('Season menu', 'Import schedule');
+  await enterText('Or paste a table', 'Date,Time,Opponent\n03/04/2027,18:00,Herons');
+  await pressControls('Preview');
+
+  expect(getTopLayer().getByText('Which date is it?')).toBeOnTheScreen();
+});
+
+test('an offline export opens its confirmation dialog', async () => {
+  await renderApp('/settings');
+  backend.network.mode = 'down';
+  const [onConnectionChange] = NetInfo.addEventListener.mock.lastCall;
+  await runAndFlush(() => onConnectionChange({ isConnected: false }));
+  await pressControls('Export my data');
+  await runAndFlush(() => jest.advanceTimersByTime(5000));
+
+  expect(getTopLayer().getByText('Export without them')).toBeOnTheScreen();
+});
+
+test('the share sheet passes the invitation to the system', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await renderApp('/plan/plan');
+  await pressControls('Share', 'Generate code', 'Send to families');
+
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(SHARE_CODE) });
+});
+
 test('a stale sign-in opens the identity sheet over the deletion sheet', async () => {
   backend.callables.deleteAccount = () => Promise.reject(new CallError('denied', 'Sign in again.'));
   await renderApp('/settings?open=delete');
@@ -129,6 +159,16 @@ test('a form sheet saves to the server', async () => {
   await pressControls('Save');
 
   expect(await readServerRecord('locations', 'gym')).toMatchObject({ name: 'East gym' });
+});
+
+test("the backdrop's parent is excluded from view flattening", async () => {
+  await renderApp('/locations');
+  await pressControls('Main gym');
+  const [stage] = getModalLayers()[0].findAll(
+    ({ type, props }) => type === 'View' && props.onAccessibilityEscape,
+  );
+
+  expect(stage).toHaveProp('collapsable', false);
 });
 
 describe('a dialog over a sheet', () => {

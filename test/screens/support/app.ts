@@ -50,7 +50,7 @@ function dispatchLayoutEvents() {
 }
 
 /** React commits when `act` returns, so timers that the resulting effects start need another round. */
-export async function flushUpdates() {
+async function flushUpdates() {
   for (let round = 0; round < 4; round += 1) {
     await advanceTime(60);
     await act(async () => dispatchLayoutEvents());

@@ -5,7 +5,7 @@ let latestUrl = null;
 
 export const createURL = (path) => `drillwright://${path}`;
 export const getLinkingURL = () => latestUrl;
-export const useLinkingURL = getLinkingURL;
+export const useLinkingURL = () => latestUrl;
 
 export function addEventListener(_type, listener) {
   listeners.add(listener);
