@@ -2,13 +2,11 @@ import { posix } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { HttpsError } from 'firebase-functions/https';
 import type { Endpoint, PublicContext } from '@/backend/context';
-import { queryRecords } from '@/backend/records';
 import { refuse } from '@/backend/refuse';
+import { readCalendarFeed } from '@/backend/sharing/calendar-feed';
 import { familyHandlers } from '@/backend/sharing/family-handlers';
 import { findTeamLink } from '@/backend/sharing/team-links';
-import { readLocations, readTeamEntries } from '@/backend/sharing/team-schedule';
 import { type FamilyCallableName, familyCallables } from '@/types/callables/sharing';
-import { teamCalendar } from '@/utils/share/team-calendar';
 import { describeError } from '@/utils/validation';
 
 const UNLISTED = {
@@ -53,16 +51,9 @@ export const viewerEndpoint: Endpoint = async (request, response, context) => {
 };
 
 export const calendarEndpoint: Endpoint = async (request, response, context) => {
-  const { db } = context;
   response.set(UNLISTED);
   const { season } =
     (await findTeamLink(context, 'calendarToken', posix.basename(request.path, '.ics'))) ?? {};
   if (!season) return void response.status(410).type('text').send('This calendar is no longer shared.');
-
-  const [entries, athletes] = await Promise.all([
-    readTeamEntries(db, season),
-    queryRecords(db, season.ownerId, 'athletes', (query) => query.where('deleted', '==', false)),
-  ]);
-  const locations = await readLocations(db, season.ownerId, entries);
-  response.type('text/calendar').send(teamCalendar(season, entries, locations, athletes));
+  response.type('text/calendar').send(await readCalendarFeed(context, season));
 };

@@ -96,6 +96,7 @@ describe.each([
   ['coaches/owner/attendance/early', GROUP, where({ seasonId: 'season' }), GROUP],
   ['coaches/owner/attendance/private', OWNER, where({ planId: 'private' }), OWNER],
   ['coaches/owner/aiUsage/2027-03-12', OWNER, [], OWNER],
+  ['coaches/owner/calendarFeeds/season', OWNER, [], OWNER],
   ['invites/ABCDEFGH', OWNER, where({ ownerId: 'owner', groupId: 'staff' }), OWNER],
   ['shareCodes/ABCDEF', OWNER, where({ createdBy: 'owner', planId: 'one', active: true }), OWNER],
   ['teamLinks/token', OWNER, where({ ownerId: 'owner', seasonId: 'season' }), OWNER],

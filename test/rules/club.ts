@@ -55,6 +55,7 @@ export const SERVER_WRITTEN = {
     state: 'in',
   },
   'coaches/owner/aiUsage/2027-03-12': { count: 30 },
+  'coaches/owner/calendarFeeds/season': { sourceVersion: '1' },
   'invites/ABCDEFGH': { inviteCode: 'ABCDEFGH', groupId: 'staff', ownerId: 'owner' },
   'shareCodes/ABCDEF': { code: 'ABCDEF', planId: 'one', createdBy: 'owner', active: true },
   'teamLinks/token': { ownerId: 'owner', seasonId: 'season' },

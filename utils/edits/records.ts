@@ -18,7 +18,7 @@ export function splitRecordKey(key: string): { kind: RecordKind; id: string } {
 /** Everything that a coach owns lies under their profile, so an id can never reach another coach's record. */
 export function collectionPath(
   ownerId: string,
-  collection: RecordKind | 'attendance' | 'receipts' | 'aiUsage',
+  collection: RecordKind | 'attendance' | 'receipts' | 'aiUsage' | 'calendarFeeds',
 ): string {
   return collection === 'coaches' ? 'coaches' : `coaches/${ownerId}/${collection}`;
 }

@@ -65,7 +65,7 @@ test("the composite indexes are exactly those that an owner's and a member's que
   expect(requiredIndexes).toEqual(expect.arrayContaining(indexes));
 });
 
-test.each(['receipts', 'rateLimits', 'aiUsage', 'magicLinks', 'signInCutoffs'])(
+test.each(['receipts', 'rateLimits', 'aiUsage', 'magicLinks', 'signInCutoffs', 'calendarFeeds'])(
   '%s has a TTL policy',
   (collectionGroup) => {
     expect(fieldOverrides).toContainEqual(
