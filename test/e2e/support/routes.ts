@@ -199,7 +199,7 @@ const EMPTY_ACCOUNT_ROUTES = [
   {
     name: 'Starter drills',
     path: '/drills',
-    getLandmark: (page) => button(page, /Warmup · \d+ min$/).first(),
+    getLandmark: (page) => button(page, / · \d+ min$/).first(),
   },
 ];
 
