@@ -18,7 +18,7 @@ export function text(maxLength: number): z.ZodString {
     .max(maxLength, `can be at most ${maxLength} characters`);
 }
 
-export function requiredText(maxLength: number): z.ZodString {
+function requiredText(maxLength: number): z.ZodString {
   return text(maxLength).regex(/\S/, 'is required');
 }
 

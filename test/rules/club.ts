@@ -10,7 +10,7 @@ export const ROLES = ['owner', 'member', 'removed', 'stranger', 'signedOut'];
 
 const IDS = { coaches: 'owner', seasons: 'season', courseProgress: 'course' };
 
-export const idOf = (kind) => IDS[kind] ?? 'one';
+const idOf = (kind) => IDS[kind] ?? 'one';
 export const pathOf = (kind, id = idOf(kind)) => recordPath('owner', kind, id);
 
 /** A valid document of the owner's, shared with the group where its kind can be. */

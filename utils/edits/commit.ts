@@ -4,6 +4,7 @@ import type { Edit, EditOutcome, Refusal, Revs } from '@/types/edit';
 import { idSchema } from '@/types/fields';
 import { coachGroupSchema } from '@/types/group';
 import type { AnyRecord, RecordKind } from '@/types/records';
+import { countUtf8Bytes } from '@/utils/byte-count';
 import { applyChecked } from '@/utils/edits/apply-change';
 import { type Access, mayAttempt, mayResultIn } from '@/utils/edits/authorize';
 import { parseStored, recordKey, recordPath } from '@/utils/edits/records';
@@ -39,7 +40,7 @@ const EDIT_TOO_LARGE: Refusal = {
 };
 
 function countJsonBytes(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+  return countUtf8Bytes(JSON.stringify(value));
 }
 
 function getChangedFields(stored: Document | undefined, record: AnyRecord): Document {
@@ -106,8 +107,7 @@ async function tryEdit(
     if ('refusal' in result) return result;
     const after = result.record;
     if (!after || after === before) continue;
-    if (new TextEncoder().encode(JSON.stringify(after)).length > LIMITS.recordBytes)
-      return { refusal: TOO_LARGE };
+    if (countJsonBytes(after) > LIMITS.recordBytes) return { refusal: TOO_LARGE };
     if (!(await mayResultIn(access, change.kind, before?.deleted ? undefined : before, after))) {
       return { refusal: OUTSIDE_GROUP };
     }
