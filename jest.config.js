@@ -29,16 +29,22 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
-    // Jest's CommonJS runtime can't evaluate import(), so Babel rewrites it to require().
     transform: {
       [SOURCE_PATTERN]: [
         transformer,
-        { ...babelOptions, plugins: [require.resolve('@babel/plugin-transform-dynamic-import')] },
+        {
+          ...babelOptions,
+          // Selects the transforms that Metro applies for phones.
+          caller: { ...babelOptions.caller, engine: 'hermes' },
+          // Jest's CommonJS runtime can't evaluate import(), so Babel rewrites it to require().
+          plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+        },
       ],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-(paper|paper-dates|svg)/lib/commonjs/',
     ],
     clearMocks: true,
   };
