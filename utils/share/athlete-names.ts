@@ -19,11 +19,21 @@ export function nameWords(typed: string): string[] {
   return given > 0 ? [...words.slice(given), ...words.slice(0, given)] : words;
 }
 
+const UNSPACED_SCRIPT = /[\p{Script=Han}\p{Script=Hangul}]/u;
+
+/** Chinese, Japanese and Korean full names are one word. This masks the middle, or the second of two characters. */
+function maskUnspacedName(name: string): string {
+  const [firstCharacter, ...otherCharacters] = name;
+  const lastCharacter = otherCharacters.length > 1 ? otherCharacters.at(-1) : '';
+  return `${firstCharacter}*${lastCharacter}`;
+}
+
 /** Middle words are dropped, since any of them may be a surname. */
 function shortName({ name }: Named): string {
   const [first = 'Athlete', ...rest] = nameWords(name);
   const initial = /\p{L}/u.exec(rest.at(-1) ?? '')?.[0];
-  return initial ? `${first} ${initial.toUpperCase()}.` : first;
+  if (initial) return `${first} ${initial.toUpperCase()}.`;
+  return UNSPACED_SCRIPT.test(first) ? maskUnspacedName(first) : first;
 }
 
 function byPublicName(athletes: readonly Named[]): Map<string, PublicAthlete[]> {

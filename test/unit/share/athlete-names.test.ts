@@ -24,6 +24,9 @@ test.each([
   ['Maya Chen - asthma', 'Maya C.'],
   ['Maya Chen, asthma', 'Maya C.'],
   ['#7 Maya Chen 555-010-0199', 'Maya C.'],
+  ['王小明', '王*明'],
+  ['李娜', '李*'],
+  ['김민수', '김*수'],
   ['maya.chen@example.test', 'Athlete'],
 ])('%s is public as %s', (name, expected) => {
   expect(namesOf([name, '7'])).toEqual([expected]);
