@@ -5,6 +5,9 @@ import type { KeyPress } from '@/utils/designer/shortcuts';
 const takesDrags = (node: EventTarget): boolean =>
   node instanceof Element && getComputedStyle(node).touchAction === 'none';
 
+const isToolButton = (node: EventTarget): boolean =>
+  node instanceof Element && node.matches('button, [role=radio]');
+
 /** Gives the designer the keys pressed outside its fields and sheets. `onKey` says whether it took one. */
 export function useBrowserInput(onKey: (press: KeyPress) => boolean): void {
   const isFocused = useIsFocused();
@@ -28,6 +31,15 @@ export function useBrowserInput(onKey: (press: KeyPress) => boolean): void {
     document.addEventListener(
       'touchmove',
       (event) => isDrag && event.cancelable && event.preventDefault(),
+      options,
+    );
+    // A tap on the court can open a sheet, and the click that follows the touch would land on its backdrop.
+    document.addEventListener(
+      'touchend',
+      (event) => {
+        const isOnCourt = isDrag && !event.composedPath().some(isToolButton);
+        if (isOnCourt && event.cancelable) event.preventDefault();
+      },
       options,
     );
     return () => listening.abort();
