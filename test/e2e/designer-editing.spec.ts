@@ -49,7 +49,8 @@ test('objects and lines are edited by touch, offline too', async ({ page, contex
   const at = (x, y) => ({ x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) });
   await expect.poll(firstStep(coach), { timeout: 60_000 }).toMatchObject({
     objects: [
-      { label: 'PG', rotation: 90, ...at(0.8, 0.8) },
+      // The drag turns the player to 90 degrees, and Mirror reflects that to 270.
+      { label: 'PG', rotation: 270, ...at(0.8, 0.8) },
       { type: 'text', label: 'Go!', ...at(0.2, 0.1) },
     ],
     lines: [{ kind: 'dribble', fromId: 'a1', points: [at(0.8, 0.8), at(0.5, 0.6), at(0.2, 0.8)] }],
