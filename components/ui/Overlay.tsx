@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -20,6 +20,24 @@ interface Props {
   children: ReactNode;
 }
 
+/** Ignores a press that didn't start on it: a browser's `click` can follow the very touch that opened the sheet. */
+function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  const hasPressStarted = useRef(false);
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPressIn={() => {
+        hasPressStarted.current = true;
+      }}
+      onPress={() => {
+        if (hasPressStarted.current) onPress();
+      }}
+      style={[StyleSheet.absoluteFill, styles.outside]}
+    />
+  );
+}
+
 /** The dimmed layer under a sheet or dialog, which holds focus and makes way for the keyboard. */
 export function Overlay({ label, onDismiss, style, children }: Props): ReactNode {
   // A modal would otherwise cover a screen that is pushed over its own, such as by a deep link.
@@ -30,12 +48,7 @@ export function Overlay({ label, onDismiss, style, children }: Props): ReactNode
         {/* If this view were flattened, the negative zIndex would put the Pressable behind the scrim. */}
         <View collapsable={false} onAccessibilityEscape={onDismiss} style={[styles.stage, style]}>
           {children}
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onDismiss}
-            style={[StyleSheet.absoluteFill, styles.outside]}
-          />
+          <Backdrop onPress={onDismiss} />
         </View>
       </KeyboardAvoidingView>
       <Notices />
