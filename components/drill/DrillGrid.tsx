@@ -23,8 +23,7 @@ export function DrillGrid<Item extends { id: string }>({ drills, renderCard }: P
   const columns = Math.max(minColumnCount, Math.round(width / (USUAL_CELL_WIDTH * fontScale)));
   const cardWidth = Math.floor((width - 2 * EDGE) / columns) - GAP;
   return (
-    // On the web a screen under another has no width, and should keep its place in the list.
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && (
         <FlashList
           data={drills}

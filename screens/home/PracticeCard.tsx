@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useTable } from '@/hooks/use-records';
+import { RunButton } from '@/screens/practice/RunButton';
 import { ConflictNotes } from '@/screens/season/ConflictNotes';
 import { AttendanceCounts } from '@/screens/team/AttendanceCounts';
 import { inOrder } from '@/utils/edits/ordered-items';
@@ -65,9 +66,7 @@ export function PracticeCard({ entry, today, leads, onPlan }: Props): ReactNode 
         ) : (
           <Button fill label="Plan this practice" icon="edit-3" variant={variant} onPress={onPlan} />
         )}
-        {canRun && (
-          <Button fill label="Run" icon="play" variant={variant} onPress={() => router.push(`/run/${id}`)} />
-        )}
+        {plan && canRun && <RunButton plan={plan} variant={variant} />}
       </Row>
     </Card>
   );
