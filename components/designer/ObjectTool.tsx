@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { ToolButton } from '@/components/designer/ToolButton';
 import type { Viewport } from '@/components/designer/use-viewport';
 import { MarkerView } from '@/components/diagram/MarkerView';
+import { Deferred } from '@/components/ui/Deferred';
 import { haptics } from '@/components/ui/haptics';
 import type { Surface } from '@/constants/sports';
 import type { ObjectType, Point } from '@/types/drill';
@@ -82,11 +83,10 @@ export const ObjectTool = memo(function ObjectTool({
     wasDragged.set(false);
   }
 
-  const marker = { type, rotation: 0, label: type === 'text' ? 'Aa' : (TEAM_LETTERS[type] ?? '') };
-  const picture = {
-    primitives: objectPrimitives(surface, marker),
-    reach: halfSizeOf(marker).x + PICTURE_MARGIN,
-  };
+  const picture = useMemo(() => {
+    const marker = { type, rotation: 0, label: type === 'text' ? 'Aa' : (TEAM_LETTERS[type] ?? '') };
+    return { primitives: objectPrimitives(surface, marker), reach: halfSizeOf(marker).x + PICTURE_MARGIN };
+  }, [surface, type]);
   const name = objectWord(surface, type);
   return (
     <GestureDetector gesture={drag}>
@@ -101,9 +101,11 @@ export const ObjectTool = memo(function ObjectTool({
             <MarkerView {...picture} size={PICTURE_SIZE} />
           </View>
         </ToolButton>
-        <Animated.View style={[styles.ghost, underFinger]}>
-          <MarkerView {...picture} size={GHOST_SIZE} />
-        </Animated.View>
+        <Deferred>
+          <Animated.View style={[styles.ghost, underFinger]}>
+            <MarkerView {...picture} size={GHOST_SIZE} />
+          </Animated.View>
+        </Deferred>
       </View>
     </GestureDetector>
   );

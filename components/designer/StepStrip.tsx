@@ -43,7 +43,13 @@ const Thumbnail = memo(function Thumbnail({
       style={[styles.thumbnail, isShown && [styles.shown, holdsTouches]]}
     >
       <View aria-hidden>
-        <DiagramView court={court} step={pictured} maxWidth={TOUCH_TARGET} maxHeight={TOUCH_TARGET} />
+        <DiagramView
+          isDeferred
+          court={court}
+          step={pictured}
+          maxWidth={TOUCH_TARGET}
+          maxHeight={TOUCH_TARGET}
+        />
       </View>
       <View style={[styles.number, isShown && styles.shownNumber]}>
         <Text variant="caption" color={isShown ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.2}>

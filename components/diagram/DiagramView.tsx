@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 import { PrimitiveShapes } from '@/components/diagram/PrimitiveShapes';
+import { Deferred } from '@/components/ui/Deferred';
 import { radius } from '@/constants/theme';
 import type { Court } from '@/types/drill';
 import { fitCanvas } from '@/utils/diagram/canvas';
@@ -17,6 +18,8 @@ interface Props {
   /** Lets the court lie on its side where that draws it larger. */
   readonly mayTurn?: boolean;
   readonly label?: string;
+  /** Renders the SVG after the screen's first frame. For thumbnails. */
+  readonly isDeferred?: boolean;
 }
 
 /** A still picture of one step, as large as fits its box. */
@@ -27,15 +30,19 @@ export const DiagramView = memo(function DiagramView({
   maxHeight = Infinity,
   mayTurn = false,
   label = 'Drill diagram',
+  isDeferred = false,
 }: Props): ReactElement {
   const { zoom, isSideways } = fitCanvas(court, maxWidth, maxHeight, mayTurn);
   const { width, height, primitives } = stepDrawing(court, step, isSideways);
   const size = { width: width * zoom, height: height * zoom };
+  const svg = (
+    <Svg {...size} viewBox={`0 0 ${width} ${height}`}>
+      <PrimitiveShapes primitives={primitives} />
+    </Svg>
+  );
   return (
     <View accessible role="img" aria-label={label} style={[styles.frame, size]}>
-      <Svg {...size} viewBox={`0 0 ${width} ${height}`}>
-        <PrimitiveShapes primitives={primitives} />
-      </Svg>
+      {isDeferred ? <Deferred>{svg}</Deferred> : svg}
     </View>
   );
 });

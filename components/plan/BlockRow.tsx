@@ -67,6 +67,7 @@ export const BlockRow = memo(function BlockRow({
         </View>
         {drill && (
           <DiagramView
+            isDeferred
             court={drill.court}
             step={inOrder(drill.steps)[0]}
             maxWidth={THUMBNAIL}
