@@ -1,5 +1,5 @@
+import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
-import { basename } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 import { htmlEscape } from 'escape-goat';
@@ -39,16 +39,25 @@ function themeVariables(): string {
 
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${LOGO.viewBox}"><path d="${LOGO.path}" fill="none" stroke="${theme.colors.accent}" stroke-width="${LOGO.strokeWidth}" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
 
-/** Every file is named here, so that all of them are asked for in one round trip. */
-function pageHtml(fileNames: readonly string[], functionsUrl: string): string {
+const getCspHash = (source: string): string =>
+  `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+
+/** The script and styles are inline, which saves a round trip. esbuild escapes closing tags in both. */
+function renderPage(script: string, styles: string, functionsUrl: string): string {
   const origin = functionsUrl && htmlEscape(new URL(functionsUrl).origin);
-  const policy = `default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self'; connect-src ${origin || "'none'"}; base-uri 'none'; form-action 'none'`;
-  const tagsFor = (pattern: RegExp, tag: (address: string) => string): string =>
-    fileNames.flatMap((name) => (pattern.test(name) ? tag(`/s/${name}`) : [])).join('');
+  const policy = [
+    "default-src 'none'",
+    `script-src ${getCspHash(script)}`,
+    `style-src ${getCspHash(styles)}`,
+    "img-src 'self'",
+    `connect-src ${origin || "'none'"}`,
+    "base-uri 'none'",
+    "form-action 'none'",
+  ];
   return `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="${policy}">
+<meta http-equiv="Content-Security-Policy" content="${policy.join('; ')}">
 <meta name="referrer" content="no-referrer">
 <meta name="robots" content="noindex, nofollow">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -57,40 +66,38 @@ function pageHtml(fileNames: readonly string[], functionsUrl: string): string {
 <meta name="description" content="See when and where, and tell your coach who is coming.">
 <title>Drillwright</title>
 ${origin && `<link rel="preconnect" href="${origin}" crossorigin>`}
-${tagsFor(/^start-/, (address) => `<script type="module" src="${address}"></script>`)}
-${tagsFor(/\.css$/, (address) => `<link rel="stylesheet" href="${address}">`)}
-${tagsFor(/^(?!start-).*\.js$/, (address) => `<link rel="modulepreload" href="${address}">`)}
 <link rel="icon" href="/s/logo.svg">
+<style>${styles}</style>
 <noscript>This page needs JavaScript.</noscript>
 <main></main>
+<script>${script}</script>
 `;
 }
 
-/** Writes the families' pages to `<site>/s/`, each file with a gzipped twin. */
-export async function bundleViewer(site: string, settings: Environment): Promise<void> {
-  const functionsUrl = parseSettings(settingsSchema, settings).EXPO_PUBLIC_FUNCTIONS_URL ?? '';
-  const folder = `${site}/s`;
+async function bundleToText(entryPoint: string, functionsUrl: string): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: { start: 'viewer/start.ts', styles: 'viewer/styles/index.css' },
-    entryNames: '[name]-[hash]',
-    outdir: folder,
+    entryPoints: [entryPoint],
     write: false,
     bundle: true,
-    splitting: true,
     minify: true,
-    format: 'esm',
     target: ['safari15.4', 'chrome108', 'firefox115'],
     define: { 'process.env.EXPO_PUBLIC_FUNCTIONS_URL': JSON.stringify(functionsUrl) },
     banner: { css: themeVariables() },
     logLevel: 'error',
   });
-  const built = Object.fromEntries(outputFiles.map(({ path, text }) => [basename(path), text]));
-  // The page comes last, so that it never names a file that isn't there yet.
-  const files = { ...built, 'logo.svg': LOGO_SVG, 'index.html': pageHtml(Object.keys(built), functionsUrl) };
+  return outputFiles[0]!.text;
+}
 
-  await mkdir(folder, { recursive: true });
-  for (const [name, text] of Object.entries(files)) {
-    await writeFile(`${folder}/${name}`, text);
-    await writeFile(`${folder}/${name}.gz`, gzipSync(text, { level: 9 }));
-  }
+/** Writes the viewer to `<siteDirectory>/s/`, with a precompressed copy of its page. */
+export async function bundleViewer(siteDirectory: string, settings: Environment): Promise<void> {
+  const functionsUrl = parseSettings(settingsSchema, settings).EXPO_PUBLIC_FUNCTIONS_URL ?? '';
+  const script = await bundleToText('viewer/start.ts', functionsUrl);
+  const styles = await bundleToText('viewer/styles/index.css', functionsUrl);
+  const html = renderPage(script, styles, functionsUrl);
+
+  const outputDirectory = `${siteDirectory}/s`;
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(`${outputDirectory}/logo.svg`, LOGO_SVG);
+  await writeFile(`${outputDirectory}/index.html`, html);
+  await writeFile(`${outputDirectory}/index.html.gz`, gzipSync(html, { level: 9 }));
 }

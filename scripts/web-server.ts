@@ -5,6 +5,9 @@ import type { Environment } from '@/scripts/run';
 /** Share codes and team links, which the light viewer answers in place of the app. */
 export const VIEWER_PATHS = /^\/[st](\/|\?|$)/;
 
+/** The viewer's full policy is in its `meta` tag, where this one directive has no effect. */
+export const VIEWER_POLICY_HEADER = "frame-ancestors 'none'";
+
 const FIREBASE_ORIGINS = ['identitytoolkit', 'securetoken', 'firestore'].map(
   (api) => `https://${api}.googleapis.com`,
 );
@@ -38,10 +41,13 @@ export function securityHeaders(settings: Environment): Record<string, string> {
 
 /** To be included in the nginx `server` block whose `root` is the site. */
 export function nginxConfig(settings: Environment): string {
-  const headers = Object.entries(securityHeaders(settings)).map(
+  const { 'Content-Security-Policy': appPolicy, ...sharedHeaders } = securityHeaders(settings);
+  const headers = Object.entries(sharedHeaders).map(
     ([name, value]) => `add_header ${name} "${value}" always;`,
   );
   return `${headers.join('\n')}
+set $policy "${appPolicy}";
+add_header Content-Security-Policy $policy always;
 
 # A file with a hash in its name never changes. Anything else is checked on each use.
 set $caching "no-cache";
@@ -52,13 +58,14 @@ gzip_vary on;
 gzip_comp_level 6;
 gzip_types text/css text/javascript application/javascript image/svg+xml;
 
-location ~ ^/(_expo/|assets/|s/.+\\.(js|css)$) {
+location ~ ^/(_expo/|assets/) {
   set $caching "public, max-age=31536000, immutable";
 }
 
 # The address holds a share code or token, which must stay out of logs.
 location ~ ${VIEWER_PATHS.source} {
   access_log off;
+  set $policy "${VIEWER_POLICY_HEADER}";
   try_files $uri /s/index.html;
 }
 

@@ -1,11 +1,17 @@
 /** @jsxImportSource preact */
 import type { VNode } from 'preact';
+import { useEffect, useState } from 'preact/hooks';
 import type { SharedPlan } from '@/types/share-public';
 import { blockViews } from '@/utils/share/plan-view';
 import { VIEWER_WORDS } from '@/utils/share/trouble';
 import { Drill } from '@/viewer/parts/Drill';
 
 export function Blocks({ plan }: { plan: SharedPlan }): VNode {
+  // Diagrams are most of the render time and start below the fold, so they follow the first paint.
+  const [hasPainted, setHasPainted] = useState(false);
+  useEffect(() => {
+    requestAnimationFrame(() => setTimeout(() => setHasPainted(true)));
+  }, []);
   return (
     <section>
       <h2>The plan</h2>
@@ -20,14 +26,14 @@ export function Blocks({ plan }: { plan: SharedPlan }): VNode {
             <h3>{title}</h3>
           </header>
           {notes && <p>{notes}</p>}
-          {drill && <Drill drill={drill} />}
+          {hasPainted && drill && <Drill drill={drill} />}
           {stations.map((station) => (
             <div key={station.label} className="stack station">
               <header>
                 <p className="caption">{station.label}</p>
                 {station.title && <h4>{station.title}</h4>}
               </header>
-              {station.drill && <Drill drill={station.drill} />}
+              {hasPainted && station.drill && <Drill drill={station.drill} />}
             </div>
           ))}
         </article>
