@@ -11,6 +11,7 @@ import { StillScene } from '@/components/designer/StillScene';
 import { useCanvasGestures } from '@/components/designer/use-canvas-gestures';
 import type { Viewport } from '@/components/designer/use-viewport';
 import { IconButton } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { radius, space } from '@/constants/theme';
 import { inFrame } from '@/utils/designer/camera';
 import { type Design, type Dispatch, selectionOf, shownStep } from '@/utils/designer/editor';
@@ -100,7 +101,9 @@ export function DesignerCanvas({ design, viewport, dispatch }: Props): ReactNode
         </View>
       </GestureDetector>
       {/* Outside the detector, which would take their Enter key for a tap on the court. */}
-      <ItemTargets stage={stage} scene={step} dispatch={dispatch} />
+      <Deferred>
+        <ItemTargets stage={stage} scene={step} dispatch={dispatch} />
+      </Deferred>
       {camera.scale > 1 && (
         <View style={styles.zoomOut}>
           <IconButton label="Show whole court" icon="zoom-out" onPress={viewport.showWholeCourt} />

@@ -3,6 +3,7 @@ import { type FlatList, StyleSheet, View } from 'react-native';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 import { ToolButton } from '@/components/designer/ToolButton';
 import { DiagramView } from '@/components/diagram/DiagramView';
+import { Deferred } from '@/components/ui/Deferred';
 import { haptics } from '@/components/ui/haptics';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -88,30 +89,32 @@ export const StepStrip = memo(function StepStrip({
         onPress={() => dispatch({ type: isPlaying ? 'stop' : 'play' })}
       />
       <View role="radiogroup" aria-label="Steps" style={styles.list}>
-        <ReorderableList
-          ref={list}
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          data={ordered}
-          initialNumToRender={ordered.length}
-          // On the web a cell reports its place only when it is made, so one that has shifted is made again.
-          keyExtractor={({ id }, index) => `${id} ${index}`}
-          getItemLayout={(_, index) => ({ index, length: CELL, offset: index * CELL })}
-          renderItem={({ item, index }) => (
-            <Thumbnail
-              court={court}
-              step={item}
-              number={index + 1}
-              isShown={item.id === shownId}
-              dispatch={dispatch}
-            />
-          )}
-          onReorder={({ from, to }) => {
-            haptics.drop();
-            const moved = ordered[from];
-            if (moved) dispatch({ type: 'moveStep', id: moved.id, toIndex: to });
-          }}
-        />
+        <Deferred>
+          <ReorderableList
+            ref={list}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            data={ordered}
+            initialNumToRender={ordered.length}
+            // On the web a cell reports its place only when it is made, so one that has shifted is made again.
+            keyExtractor={({ id }, index) => `${id} ${index}`}
+            getItemLayout={(_, index) => ({ index, length: CELL, offset: index * CELL })}
+            renderItem={({ item, index }) => (
+              <Thumbnail
+                court={court}
+                step={item}
+                number={index + 1}
+                isShown={item.id === shownId}
+                dispatch={dispatch}
+              />
+            )}
+            onReorder={({ from, to }) => {
+              haptics.drop();
+              const moved = ordered[from];
+              if (moved) dispatch({ type: 'moveStep', id: moved.id, toIndex: to });
+            }}
+          />
+        </Deferred>
       </View>
       <ToolButton
         word="Copy"

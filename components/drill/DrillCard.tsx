@@ -37,6 +37,7 @@ export function DrillCard({ drill, width, mark, action, onPress }: Props): React
       <Tappable aria-label={label} onPress={() => onPress()} style={styles.button}>
         <View aria-hidden style={[styles.picture, { height, backgroundColor }]}>
           <DiagramView
+            isDeferred
             court={drill.court}
             step={inOrder(drill.steps)[0]}
             maxWidth={width}
