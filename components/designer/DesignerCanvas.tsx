@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { G, Svg } from 'react-native-svg';
+import { CanvasLayer } from '@/components/designer/CanvasLayer';
 import { HeldObject, WetInk } from '@/components/designer/DragFeedback';
 import { ItemTargets } from '@/components/designer/ItemTargets';
 import { SelectionHalo, SelectionHandles } from '@/components/designer/SelectionMarks';
@@ -10,15 +10,14 @@ import { StepPlayer } from '@/components/designer/StepPlayer';
 import { StillScene } from '@/components/designer/StillScene';
 import { useCanvasGestures } from '@/components/designer/use-canvas-gestures';
 import type { Viewport } from '@/components/designer/use-viewport';
+import { PrimitiveShapes } from '@/components/diagram/PrimitiveShapes';
 import { IconButton } from '@/components/ui/Button';
 import { Deferred } from '@/components/ui/Deferred';
 import { radius, space } from '@/constants/theme';
-import { inFrame } from '@/utils/designer/camera';
 import { type Design, type Dispatch, selectionOf, shownStep } from '@/utils/designer/editor';
 import { liftedBy } from '@/utils/designer/lifted';
 import { stepMotion } from '@/utils/designer/step-motion';
-import { pageTurnOf } from '@/utils/diagram/drawing';
-import { ORIGIN } from '@/utils/diagram/vectors';
+import { courtPrimitives } from '@/utils/diagram/court-primitives';
 import { inOrder } from '@/utils/edits/ordered-items';
 
 interface Props {
@@ -40,7 +39,6 @@ export function DesignerCanvas({ design, viewport, dispatch }: Props): ReactNode
   const moving = motion ? motion.movers.map(({ object }) => object) : [...lifted.objects, ...lifted.guides];
 
   const zoom = frame.zoom * camera.scale;
-  const corner = inFrame(frame, camera, ORIGIN);
   const selection = { court, zoom, ...(moving.length === 0 && selectionOf(design)) };
   const isDrawing = activity.state === 'drawing';
 
@@ -65,27 +63,24 @@ export function DesignerCanvas({ design, viewport, dispatch }: Props): ReactNode
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View aria-hidden style={[styles.layer, pinching]}>
             <View style={[styles.layer, alreadyDrawn]}>
-              <Svg width={frame.width} height={frame.height}>
-                <G
-                  transform={`translate(${corner.x} ${corner.y}) rotate(${pageTurnOf(frame.isSideways)}) scale(${zoom})`}
-                >
-                  <StillScene
-                    court={court}
-                    scene={step}
-                    isSideways={frame.isSideways}
-                    movingIds={moving.map(({ id }) => id)}
-                  >
-                    <SelectionHalo {...selection} />
-                    {(isDrawing || lifted.guides.length > 0) && (
-                      <WetInk
-                        trail={trail}
-                        guides={isDrawing ? null : lifted.guides.map(({ knots }) => knots)}
-                      />
-                    )}
-                  </StillScene>
-                  <SelectionHandles {...selection} />
-                </G>
-              </Svg>
+              <CanvasLayer stage={stage}>
+                <PrimitiveShapes primitives={courtPrimitives(court)} />
+                <SelectionHalo {...selection} />
+              </CanvasLayer>
+              {(isDrawing || lifted.guides.length > 0) && (
+                <CanvasLayer stage={stage}>
+                  <WetInk trail={trail} guides={isDrawing ? null : lifted.guides.map(({ knots }) => knots)} />
+                </CanvasLayer>
+              )}
+              <CanvasLayer stage={stage}>
+                <StillScene
+                  court={court}
+                  scene={step}
+                  isSideways={frame.isSideways}
+                  movingIds={moving.map(({ id }) => id)}
+                />
+                <SelectionHandles {...selection} />
+              </CanvasLayer>
               {lifted.objects.map((object) => (
                 <HeldObject
                   key={object.id}

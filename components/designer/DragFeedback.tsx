@@ -15,7 +15,7 @@ interface InkProps {
   guides: readonly (readonly Knot[])[] | null;
 }
 
-/** The line being drawn, or those being stretched. It goes inside the court's `Svg`. */
+/** The line being drawn, or those being stretched. Render it inside a `CanvasLayer`. */
 export function WetInk({ trail, guides }: InkProps): ReactNode {
   const shape = useAnimatedProps(() => ({
     d: guides ? guidePath(guides, travelOf(trail.get())) : trailPath(trail.get()),

@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode, useMemo } from 'react';
 import { PrimitiveShapes } from '@/components/diagram/PrimitiveShapes';
 import type { Court, DiagramObject } from '@/types/drill';
-import { courtPrimitives } from '@/utils/diagram/court-primitives';
 import { inPaintOrder, placedObject } from '@/utils/diagram/drawing';
 import { linePrimitives } from '@/utils/diagram/line-primitives';
 import type { Primitive } from '@/utils/diagram/primitives';
@@ -27,12 +26,10 @@ interface Props extends Omit<ObjectProps, 'object'> {
   scene: Scene;
   /** Objects and lines that are being drawn in motion. */
   movingIds: readonly string[];
-  /** Drawn on the floor, under the lines and objects. */
-  children: ReactNode;
 }
 
-/** The court and everything on it that isn't moving, in canvas units. */
-export function StillScene({ court, scene, isSideways, movingIds, children }: Props): ReactNode {
+/** The lines and objects that aren't moving, in canvas units. */
+export function StillScene({ court, scene, isSideways, movingIds }: Props): ReactNode {
   const lines = useMemo(
     () => scene.lines.map((line) => ({ id: line.id, primitives: linePrimitives(court, line, scene) })),
     [court, scene],
@@ -40,8 +37,6 @@ export function StillScene({ court, scene, isSideways, movingIds, children }: Pr
   const isStill = ({ id }: { id: string }): boolean => !movingIds.includes(id);
   return (
     <>
-      <PrimitiveShapes primitives={courtPrimitives(court)} />
-      {children}
       {lines.filter(isStill).map(({ id, primitives }) => (
         <StillLine key={id} primitives={primitives} />
       ))}
