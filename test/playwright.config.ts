@@ -8,6 +8,8 @@ export default defineConfig({
   globalSetup: './e2e/support/setup.ts',
   reporter: 'list',
   workers: 2,
+  // The Firestore emulator can stall for seconds late in a run. A test that needs its retry is reported as flaky.
+  retries: 1,
   timeout: 150_000,
   expect: { timeout: 20_000 },
   use: {
