@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Bar, Circle } from 'react-native-progress';
+import { Bar } from 'react-native-progress';
+import { Circle, Svg } from 'react-native-svg';
 import { type ColorName, Text } from '@/components/ui/Text';
 import { colors, space } from '@/constants/theme';
 
@@ -14,6 +15,9 @@ interface Props {
 
 const TRACK = { animated: false, borderWidth: 0, unfilledColor: colors.border };
 
+const RING_STROKE_WIDTH = 3;
+
+/** react-native-progress's `Circle` passes `collapsable` to the DOM, which React reports as an error. */
 export function ProgressRing({
   progress,
   label,
@@ -21,16 +25,29 @@ export function ProgressRing({
   size = 60,
   children,
 }: Props & { size?: number; children?: ReactNode }): ReactNode {
+  const center = size / 2;
+  const ring = {
+    cx: center,
+    cy: center,
+    r: center - RING_STROKE_WIDTH / 2,
+    strokeWidth: RING_STROKE_WIDTH,
+    fill: 'none',
+  };
+  const circumference = 2 * Math.PI * ring.r;
   return (
     <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
-      <Circle
-        {...TRACK}
-        progress={progress}
-        size={size}
-        thickness={3}
-        strokeCap={progress > 0 ? 'round' : 'butt'}
-        color={colors[color]}
-      />
+      <Svg width={size} height={size}>
+        <Circle {...ring} stroke={colors.border} />
+        {progress > 0 && (
+          <Circle
+            {...ring}
+            stroke={colors[color]}
+            strokeLinecap="round"
+            strokeDasharray={`${progress * circumference} ${circumference}`}
+            transform={`rotate(-90 ${center} ${center})`}
+          />
+        )}
+      </Svg>
       <View style={[StyleSheet.absoluteFill, styles.centered]}>{children}</View>
     </View>
   );
