@@ -84,3 +84,6 @@ export const TAB_BAR_HEIGHT = 80;
 
 /** The widest that one column of content, and two side by side, may grow. */
 export const contentWidth = { single: 720, double: 1180 } as const;
+
+/** How far beyond the viewport a FlashList renders rows. This is its native default; the web's is twice as far. */
+export const LIST_DRAW_DISTANCE = 250;

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { space } from '@/constants/theme';
+import { LIST_DRAW_DISTANCE, space } from '@/constants/theme';
 
 interface Props<Item> {
   drills: readonly Item[];
@@ -26,6 +26,7 @@ export function DrillGrid<Item extends { id: string }>({ drills, renderCard }: P
     <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && (
         <FlashList
+          drawDistance={LIST_DRAW_DISTANCE}
           data={drills}
           numColumns={columns}
           keyExtractor={({ id }) => id}

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, LIST_DRAW_DISTANCE, radius, space } from '@/constants/theme';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -26,6 +26,7 @@ export function CardList<Item>({
 }: Props<Item>): ReactNode {
   return (
     <FlashList
+      drawDistance={LIST_DRAW_DISTANCE}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (

@@ -10,7 +10,7 @@ import { TabScreen, useContentPadding } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
+import { LIST_DRAW_DISTANCE, space } from '@/constants/theme';
 import { usePlanSearch } from '@/hooks/plan/use-plan-search';
 import { useTable } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
@@ -103,6 +103,7 @@ export function PlansScreen(): ReactNode {
       </Column>
       {hasPlans ? (
         <FlashList
+          drawDistance={LIST_DRAW_DISTANCE}
           data={rows}
           getItemType={(row) => typeof row}
           renderItem={({ item }) =>
