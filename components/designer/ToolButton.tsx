@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Deferred } from '@/components/ui/Deferred';
 import { haptics } from '@/components/ui/haptics';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -48,7 +49,7 @@ export function ToolButton({
       style={[styles.button, chosen && styles.chosen]}
     >
       <View style={styles.glyph}>
-        {icon ? <Icon name={icon} color={chosen ? 'accent' : ink} /> : children}
+        {icon ? <Icon name={icon} color={chosen ? 'accent' : ink} /> : <Deferred>{children}</Deferred>}
       </View>
       <Text
         color={chosen ? 'accent' : (ink ?? 'textSoft')}

@@ -26,6 +26,23 @@ interface Props {
   onMinutes: (blockId: string, minutes: number) => void;
 }
 
+/** Memoized because one block's `minutes` changes the `startTime` of every later row. */
+const MinutesStepper = memo(function MinutesStepper({
+  block,
+  onMinutes,
+}: Pick<Props, 'block' | 'onMinutes'>): ReactNode {
+  return (
+    <Stepper
+      compact
+      label={`Minutes for ${blockTitle(block)}`}
+      min={1}
+      max={LIMITS.blockMinutes}
+      value={block.minutes}
+      onChange={(minutes) => onMinutes(block.id, minutes)}
+    />
+  );
+});
+
 export const BlockRow = memo(function BlockRow({
   block,
   startTime,
@@ -36,7 +53,6 @@ export const BlockRow = memo(function BlockRow({
   const drag = useReorderableDrag();
   const isWide = useIsWide();
   const isLargeText = useIsLargeText();
-  const title = blockTitle(block);
   return (
     <View testID="block" style={[styles.row, isLargeText && styles.stackedRow]}>
       <View style={[styles.stripe, { backgroundColor: blockKindColors[block.kind] }]} />
@@ -53,7 +69,7 @@ export const BlockRow = memo(function BlockRow({
       <Tappable onPress={() => onOpen(block.id)} style={[styles.main, isLargeText && styles.stackedMain]}>
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
-            {title}
+            {blockTitle(block)}
           </Text>
           <Text variant="small" numberOfLines={1}>
             {joinFacts(
@@ -75,14 +91,7 @@ export const BlockRow = memo(function BlockRow({
           />
         )}
       </Tappable>
-      <Stepper
-        compact
-        label={`Minutes for ${title}`}
-        min={1}
-        max={LIMITS.blockMinutes}
-        value={block.minutes}
-        onChange={(minutes) => onMinutes(block.id, minutes)}
-      />
+      <MinutesStepper block={block} onMinutes={onMinutes} />
     </View>
   );
 });
