@@ -31,12 +31,15 @@ async function startNewDrill(page, coach) {
   await court(page).waitFor();
 }
 
-async function picturesOfSteps(page, count) {
+const serializeSvgLayers = (element) =>
+  [...element.querySelectorAll('svg')].map((svg) => svg.innerHTML).join('');
+
+async function serializeSteps(page, count) {
   const pictures = [];
   for (let number = 1; number <= count; number += 1) {
     await radio(page, `Step ${number}`).click();
     await expect(radio(page, `Step ${number}`)).toBeChecked();
-    pictures.push(await court(page).locator('svg').first().innerHTML());
+    pictures.push(await court(page).evaluate(serializeSvgLayers));
   }
   return pictures;
 }
@@ -63,7 +66,7 @@ for (const { name, hand, device } of INPUTS) {
         await hand.tap(page, button(page, 'Copy step'));
         await hand.tap(page, radio(page, 'Select'));
         await hand.drag(page, item(page, 'Player A 2'), [0.35, 0.35]);
-        const drawn = await picturesOfSteps(page, 2);
+        const drawn = await serializeSteps(page, 2);
         expect(drawn[0]).not.toBe(drawn[1]);
         await expectAccessible(page);
 
@@ -84,10 +87,10 @@ for (const { name, hand, device } of INPUTS) {
         expect(second.lines[0].points[1]).toEqual(near([0.35, 0.35]));
 
         await button(page, /^Five out,/).click();
-        expect(await picturesOfSteps(page, 2)).toEqual(drawn);
+        expect(await serializeSteps(page, 2)).toEqual(drawn);
         const other = await newDevice(device);
         await signIn(other, coach, `/drill/${id}`);
-        expect(await picturesOfSteps(other, 2)).toEqual(drawn);
+        expect(await serializeSteps(other, 2)).toEqual(drawn);
       },
     );
 
