@@ -30,8 +30,8 @@ function ResetRedirect({ href }: { href: Href }): ReactNode {
 
 function ChoosePassword({ link }: { link: RedeemedLink }): ReactNode {
   const { email } = useLogin();
-  const goOn = (): void => resetNavigation(destinationOf(link));
-  const { fields, saveButton } = useNewPasswordForm(goOn);
+  const openDestination = (): void => resetNavigation(destinationOf(link));
+  const { fields, saveButton } = useNewPasswordForm(openDestination);
   return (
     <WelcomePage title="Set a password" message={`You're signed in as ${email}.`}>
       {link.wasPasswordRemoved && (
@@ -45,7 +45,7 @@ function ChoosePassword({ link }: { link: RedeemedLink }): ReactNode {
       {fields}
       <Column gap="snug">
         {saveButton}
-        <Button label="Not now" variant="quiet" onPress={goOn} />
+        <Button label="Not now" variant="quiet" onPress={openDestination} />
       </Column>
     </WelcomePage>
   );
