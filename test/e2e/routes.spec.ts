@@ -59,7 +59,7 @@ for (const { name, parent, menu, getOpener, hasBackButton } of ROUTES) {
     });
 
     test('has no control that is covered or off screen', async ({ app }) => {
-      await expectNoneAtAnyViewport(await app.openRouteReadOnly(name), findUnreachableControls);
+      await expectNoneAtAnyViewport(await app.openRoute(name), findUnreachableControls);
     });
 
     test('shows again after a reload', async ({ app }) => {
