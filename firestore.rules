@@ -24,8 +24,12 @@ service cloud.firestore {
       return isSignedIn() && group.ownerId == ownerId && request.auth.uid in group.memberIds;
     }
 
+    function getRecord(ownerId, kind, id) {
+      return get(/databases/$(database)/documents/coaches/$(ownerId)/$(kind)/$(id)).data;
+    }
+
     function isInGroupOf(ownerId, kind, id) {
-      return isInGroup(ownerId, get(/databases/$(database)/documents/coaches/$(ownerId)/$(kind)/$(id)).data.groupId);
+      return isInGroup(ownerId, getRecord(ownerId, kind, id).groupId);
     }
 
     function isText(value, maxLength) {
@@ -179,10 +183,10 @@ service cloud.firestore {
             : isRecordOf(kind, request.resource.data) && linksAreOwn(request.resource.data, ownerId));
       }
 
-      // Whoever reads the plan, or the season of a practice that has no plan yet, reads its answers.
+      // A practice's plan and event share an id. Whoever reads either one reads its attendance.
       match /attendance/{id} {
         allow read: if isInGroupOf(ownerId, 'plans', resource.data.planId);
-        allow read: if isInGroupOf(ownerId, 'seasons', resource.data.seasonId);
+        allow read: if isInGroupOf(ownerId, 'seasons', getRecord(ownerId, 'events', resource.data.planId).seasonId);
       }
 
       match /receipts/{editId} {

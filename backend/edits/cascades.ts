@@ -19,7 +19,7 @@ const dropUnusedAttendance: Cascade = async (db, ownerId, id) => {
   await deleteAll(db.collection(collectionPath(ownerId, 'attendance')).where('planId', '==', id));
 };
 
-/** An answer names its season, which decides whose totals it counts in and which group reads it. */
+/** An answer names its season, which decides whose totals it counts in. */
 const moveAttendance: Cascade = async (db, ownerId, id) => {
   const plan = await readRecord(db, ownerId, 'plans', id);
   if (!plan) return;

@@ -24,10 +24,8 @@ interface PracticeAttendance {
   readonly isFresh: boolean;
 }
 
-/** The rules let a member in through the plan or, while the server has none, through the season. */
-function answersQuery({ id, ownerId, seasonId }: Practice, mayReadByPlan: boolean): ServerQuery {
-  const inSeason = mayReadByPlan || !seasonId ? [] : [['seasonId', '==', seasonId] as const];
-  return { path: collectionPath(ownerId, 'attendance'), where: [['planId', '==', id], ...inSeason] };
+function createAttendanceQuery({ id, ownerId }: Practice): ServerQuery {
+  return { path: collectionPath(ownerId, 'attendance'), where: [['planId', '==', id]] };
 }
 
 /** Live attendance of a plan, or of a practice event that has no plan yet. */
@@ -48,8 +46,9 @@ export function useAttendance(planId: string): PracticeAttendance {
   const linked = useMemo(() => athletesIn(groups, roster), [groups, roster]);
   const isEnabled = groups.length > 0;
 
-  const query =
-    practice && isEnabled ? answersQuery(practice, practice.ownerId === uid || Boolean(plan?.rev)) : null;
+  // The rules deny a member's query until the server has the plan or the event.
+  const isReadable = practice?.ownerId === uid || Boolean(plan?.rev || event);
+  const query = practice && isEnabled && isReadable ? createAttendanceQuery(practice) : null;
   const { documents: answers, isFresh } = useServerDocuments(query, attendanceSchema);
   const { marks } = useMarks(planId);
 

@@ -54,6 +54,13 @@ export const SERVER_WRITTEN = {
     athleteId: 'one',
     state: 'in',
   },
+  'coaches/owner/attendance/privateInSharedSeason': {
+    ownerId: 'owner',
+    planId: 'privateInSharedSeason',
+    seasonId: 'season',
+    athleteId: 'one',
+    state: 'in',
+  },
   'coaches/owner/aiUsage/2027-03-12': { count: 30 },
   'coaches/owner/calendarFeeds/season': { sourceVersion: '1' },
   'invites/ABCDEFGH': { inviteCode: 'ABCDEFGH', groupId: 'staff', ownerId: 'owner' },
@@ -99,6 +106,11 @@ export async function openClub() {
       ]),
     ),
     [pathOf('events', 'private')]: documentOf('events', 'private', { seasonId: 'private' }),
+    [pathOf('events', 'unplanned')]: documentOf('events', 'unplanned'),
+    [pathOf('plans', 'privateInSharedSeason')]: documentOf('plans', 'privateInSharedSeason', {
+      groupId: null,
+      seasonId: 'season',
+    }),
     [pathOf('receipts')]: receipt(),
   });
 
