@@ -128,3 +128,35 @@ test('a refused link spares its batch, and a resent one stays applied though the
   ]);
   expect(await send()).toEqual(outcomes);
 });
+
+test.each([
+  ['location', 'locations', () => updateRecord('plans', 'plan', { locationId: 'future' })],
+  ['drill', 'drills', () => updateBlock('plan', 'b1', { drillId: 'future' })],
+  [
+    "station's drill",
+    'drills',
+    () => updateBlock('plan', 'b3', { stations: stations('atStation', 'future') }),
+  ],
+])(
+  "a member's link to a missing %s doesn't expose a later record with that id",
+  async (_name, kind, change) => {
+    await member.edit(change(), owner.uid);
+    await owner.seed(make(kind, 'future'));
+    expect(await links()).not.toContain(`${kind}/future`);
+  },
+);
+
+test("a member's link to a deleted drill is cleared, and the rest of the edit is saved", async () => {
+  await owner.seed(make('drills', 'deleted', { groupId }));
+  await owner.edit(deleteRecord('drills', 'deleted'));
+  await member.edit(updateBlock('plan', 'b2', { drillId: 'deleted', title: 'Layups' }), owner.uid);
+  expect((await owner.read('plans', 'plan')).blocks.b2).toMatchObject({ drillId: null, title: 'Layups' });
+});
+
+test('a member may link a drill that a later change of the same edit creates', async () => {
+  await member.edit(
+    [updateBlock('plan', 'b1', { drillId: 'new' }), make('drills', 'new', { groupId })],
+    owner.uid,
+  );
+  expect((await owner.read('plans', 'plan')).blocks.b1.drillId).toBe('new');
+});

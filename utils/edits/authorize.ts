@@ -8,12 +8,14 @@ export interface Access {
   readonly ownerId: string;
   liveRecord(kind: RecordKind, id: string): Promise<AnyRecord | undefined>;
   group(id: string): Promise<CoachGroup | undefined>;
+  /** Whether a plan or season that is shared with the actor links this record. */
+  isLinkedByGroup(kind: RecordKind, id: string): Promise<boolean>;
 }
 
 /** The part of an event that follows its plan. */
 const SCHEDULE_FIELDS = ['title', 'start', 'end', 'allDay', 'locationId', 'area', 'teamNote', 'cancelled'];
 
-async function isInGroup(access: Access, groupId: unknown): Promise<boolean> {
+export async function isInGroup(access: Access, groupId: unknown): Promise<boolean> {
   const group = typeof groupId === 'string' ? await access.group(groupId) : undefined;
   return group?.ownerId === access.ownerId && group.memberIds.includes(access.actorId);
 }
@@ -34,7 +36,7 @@ export async function mayAttempt(access: Access, change: RecordChange): Promise<
 
 /**
  * The group reads whatever its plans link to, so a member may link only what it reads already.
- * Locations and drills take queries, and are checked in backend/edits/hidden-links.ts.
+ * `checkMemberLinks` covers locations and drills.
  */
 async function linksStayInGroup(access: Access, before: Plan | undefined, after: Plan): Promise<boolean> {
   const season = after.seasonId === null ? undefined : await access.liveRecord('seasons', after.seasonId);

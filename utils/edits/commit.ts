@@ -7,6 +7,7 @@ import type { AnyRecord, RecordKind } from '@/types/records';
 import { countUtf8Bytes } from '@/utils/byte-count';
 import { applyChecked } from '@/utils/edits/apply-change';
 import { type Access, mayAttempt, mayResultIn } from '@/utils/edits/authorize';
+import { checkMemberLinks } from '@/utils/edits/member-links';
 import { parseStored, recordKey, recordPath } from '@/utils/edits/records';
 
 type Document = Record<string, unknown>;
@@ -16,6 +17,8 @@ export interface Transaction {
   getAll(paths: string[]): Promise<(Document | undefined)[]>;
   set(path: string, document: Document): void;
   update(path: string, fields: Document): void;
+  /** The keys of the records that `ownerId`'s groups expose to the actor. Only the server commits for a member. */
+  getGroupLinkKeys?(ownerId: string): Promise<ReadonlySet<string>>;
 }
 
 type ReadDocument = (path: string) => Promise<Document | undefined>;
@@ -80,6 +83,7 @@ async function tryEdit(
   actorId: string,
   read: ReadDocument,
   earlier: Writes,
+  getGroupLinkKeys: Transaction['getGroupLinkKeys'],
 ): Promise<{ writes: Writes; sizes: WriteSizes; revs: Revs } | { refusal: Refusal }> {
   const writes: Writes = new Map();
   const revs: Revs = {};
@@ -95,6 +99,8 @@ async function tryEdit(
       idSchema.safeParse(id).success
         ? coachGroupSchema.safeParse(await read(`coachGroups/${id}`)).data
         : undefined,
+    isLinkedByGroup: async (kind, id) =>
+      (await getGroupLinkKeys?.(ownerId))?.has(recordKey(kind, id)) ?? false,
   };
 
   for (const change of changes) {
@@ -113,6 +119,12 @@ async function tryEdit(
     }
     const rev = (revs[recordKey(change.kind, change.id)] ??= after.rev + 1);
     writes.set(path, { ...after, rev });
+  }
+  // Links are checked last, because one may point to a record that a later change creates.
+  for (const [path, record] of actorId === ownerId ? [] : writes) {
+    const checkedRecord = await checkMemberLinks(access, earlier.get(path) ?? (await read(path)), record);
+    if (!checkedRecord) return { refusal: OUTSIDE_GROUP };
+    writes.set(path, checkedRecord);
   }
   const sizes = await measureWrites(writes, read);
   return sumBytes(sizes) <= LIMITS.editBytes ? { writes, sizes, revs } : { refusal: EDIT_TOO_LARGE };
@@ -142,7 +154,7 @@ export async function commitEdits(
       outcomes.push({ editId: edit.id, revs: receipt });
       continue;
     }
-    const result = await tryEdit(edit, actorId, read, writes);
+    const result = await tryEdit(edit, actorId, read, writes, transaction.getGroupLinkKeys);
     if ('refusal' in result) {
       outcomes.push({ editId: edit.id, refusal: result.refusal });
       continue;
