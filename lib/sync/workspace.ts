@@ -15,17 +15,13 @@ import { INITIAL_STATE, type WorkspaceState } from '@/lib/sync/workspace-state';
 import type { RecordChange, Refusal } from '@/types/edit';
 import type { QueuedEdit } from '@/types/outbox';
 import type { AnyRecord } from '@/types/records';
-import { countUtf8Bytes } from '@/utils/byte-count';
+import { countJsonBytes } from '@/utils/byte-count';
+import { EDIT_TOO_LARGE } from '@/utils/edits/commit';
 import { tryChanges } from '@/utils/edits/try-changes';
 
 const NOT_LOADED_REFUSAL: Refusal = {
   reason: 'invalid',
   message: 'Your plans are still opening. Try again in a moment.',
-};
-
-const TOO_LARGE_REFUSAL: Refusal = {
-  reason: 'invalid',
-  message: 'That changes too much to save at once. Try it in smaller parts.',
 };
 
 /** Reserves space in the stored outbox entry for its id and delivery state. */
@@ -160,8 +156,7 @@ export async function openWorkspace(
         namedOwnerId ?? changes.map(({ kind, id }) => tables[kind].get(id)).find(Boolean)?.ownerId ?? uid;
       const outcome = tryChanges(tables, changes, { ownerId, updatedBy: uid, updatedAt: Date.now() });
       if ('refusal' in outcome) return outcome.refusal;
-      if (countUtf8Bytes(JSON.stringify([changes, outcome.results])) > MAX_QUEUED_EDIT_BYTES)
-        return TOO_LARGE_REFUSAL;
+      if (countJsonBytes([changes, outcome.results]) > MAX_QUEUED_EDIT_BYTES) return EDIT_TOO_LARGE;
       void outbox.add({ ownerId, changes }, outcome.results);
       sender.sendSoon();
       return null;

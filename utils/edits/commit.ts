@@ -4,7 +4,7 @@ import type { Edit, EditOutcome, Refusal, Revs } from '@/types/edit';
 import { idSchema } from '@/types/fields';
 import { coachGroupSchema } from '@/types/group';
 import type { AnyRecord, RecordKind } from '@/types/records';
-import { countUtf8Bytes } from '@/utils/byte-count';
+import { countJsonBytes } from '@/utils/byte-count';
 import { applyChecked } from '@/utils/edits/apply-change';
 import { type Access, mayAttempt, mayResultIn } from '@/utils/edits/authorize';
 import { checkMemberLinks } from '@/utils/edits/member-links';
@@ -37,14 +37,10 @@ const TOO_LARGE: Refusal = {
   reason: 'invalid',
   message: 'It holds more text than one record can. Shorten its notes.',
 };
-const EDIT_TOO_LARGE: Refusal = {
+export const EDIT_TOO_LARGE: Refusal = {
   reason: 'invalid',
   message: 'It changes too much to save at once. Try it in smaller parts.',
 };
-
-function countJsonBytes(value: unknown): number {
-  return countUtf8Bytes(JSON.stringify(value));
-}
 
 function getChangedFields(stored: Document | undefined, record: AnyRecord): Document {
   return Object.fromEntries(
