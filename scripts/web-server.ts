@@ -24,8 +24,6 @@ export function securityHeaders(settings: Environment): Record<string, string> {
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' data:",
     `connect-src 'self' ${[...FIREBASE_ORIGINS, ...ownOrigins].join(' ')}`,
-    // The workbook reader unzips in a worker.
-    "worker-src 'self' blob:",
     "base-uri 'none'",
     "form-action 'none'",
     "frame-ancestors 'none'",

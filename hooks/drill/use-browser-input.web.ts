@@ -33,7 +33,7 @@ export function useBrowserInput(onKey: (press: KeyPress) => boolean): void {
       (event) => isDrag && event.cancelable && event.preventDefault(),
       options,
     );
-    // A tap on the court can open a sheet, and the click that follows the touch would land on its backdrop.
+    // A tap on the court can open a sheet, and the click that follows the touch could land on one of its buttons.
     document.addEventListener(
       'touchend',
       (event) => {
