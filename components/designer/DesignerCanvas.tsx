@@ -29,7 +29,8 @@ interface Props {
 export function DesignerCanvas({ design, viewport, dispatch }: Props): ReactNode {
   const { court, steps } = design.drill;
   const { activity } = design.editor;
-  const { frame, frameRef, camera, liveCamera } = viewport;
+  const { frame, camera } = viewport;
+  const { frameRef, liveCamera } = viewport.workletViewport;
   const { gesture, trail } = useCanvasGestures(viewport, dispatch);
   const stage = useMemo(() => ({ court, frame, camera }), [court, frame, camera]);
   const step = shownStep(design);

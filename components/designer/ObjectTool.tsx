@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { measure, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ToolButton } from '@/components/designer/ToolButton';
-import type { Viewport } from '@/components/designer/use-viewport';
+import type { WorkletViewport } from '@/components/designer/use-viewport';
 import { MarkerView } from '@/components/diagram/MarkerView';
 import { Deferred } from '@/components/ui/Deferred';
 import { haptics } from '@/components/ui/haptics';
@@ -19,7 +19,7 @@ interface Props {
   surface: Surface;
   type: ObjectType;
   chosen: boolean;
-  viewport: Viewport;
+  viewport: WorkletViewport;
   dispatch: Dispatch;
 }
 
@@ -40,7 +40,7 @@ export const ObjectTool = memo(function ObjectTool({
   viewport,
   dispatch,
 }: Props): ReactNode {
-  const { frame, frameRef, liveCamera } = viewport;
+  const { frameRef, liveFrame, liveCamera } = viewport;
   const finger = useSharedValue<Point | null>(null);
   const wasDragged = useSharedValue(false);
 
@@ -68,9 +68,9 @@ export const ObjectTool = memo(function ObjectTool({
         const x = absoluteX - box.pageX;
         const y = absoluteY - box.pageY;
         if (Math.min(x, y, box.width - x, box.height - y) >= 0)
-          scheduleOnRN(drop, touchAt(frame, liveCamera.get(), { x, y }));
+          scheduleOnRN(drop, touchAt(liveFrame.get(), liveCamera.get(), { x, y }));
       });
-  }, [dispatch, finger, frame, frameRef, liveCamera, type, wasDragged]);
+  }, [dispatch, finger, frameRef, liveCamera, liveFrame, type, wasDragged]);
 
   const underFinger = useAnimatedStyle(() => {
     const at = finger.get();

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ObjectTool } from '@/components/designer/ObjectTool';
 import { ToolButton } from '@/components/designer/ToolButton';
-import type { Viewport } from '@/components/designer/use-viewport';
+import type { WorkletViewport } from '@/components/designer/use-viewport';
 import { LineSample } from '@/components/diagram/LineSample';
 import type { Surface } from '@/constants/sports';
 import { colors, radius, space, TOUCH_TARGET } from '@/constants/theme';
@@ -15,7 +15,7 @@ interface Props {
   tool: Tool;
   /** While a line is selected, the line tools show its kind and change it. */
   selectedKind?: LineKind;
-  viewport: Viewport;
+  viewport: WorkletViewport;
   dispatch: Dispatch;
 }
 

@@ -27,14 +27,14 @@ export function Workbench({ design, viewport, dispatch, onOpen }: Props): ReactN
   const { bottom } = useSafeAreaInsets();
   const isLow = height < LOW_WINDOW && width > height + DOCK_WIDTH / 2;
   const { drill, editor } = design;
-  const { frame, onRoomLayout } = viewport;
+  const { frame, containerProps, workletViewport } = viewport;
   const step = shownStep(design);
   const { line } = selectionOf(design);
 
   return (
     <View style={[styles.fill, isLow && styles.sideBySide, { paddingBottom: Math.max(bottom, space.xs) }]}>
       <View style={styles.fill}>
-        <View style={styles.room} onLayout={onRoomLayout}>
+        <View style={styles.room} {...containerProps}>
           {frame.zoom > 0 && <DesignerCanvas design={design} viewport={viewport} dispatch={dispatch} />}
         </View>
         <StatusLine design={design} />
@@ -59,7 +59,7 @@ export function Workbench({ design, viewport, dispatch, onOpen }: Props): ReactN
             surface={drill.court.surface}
             tool={editor.tool}
             selectedKind={line?.kind}
-            viewport={viewport}
+            viewport={workletViewport}
             dispatch={dispatch}
           />
         </View>

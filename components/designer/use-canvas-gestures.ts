@@ -20,7 +20,7 @@ interface CanvasGestures {
 
 /** While a finger moves, only shared values change. React hears of a drag when it starts and when it ends. */
 export function useCanvasGestures(
-  { frame, liveCamera, drawFor }: Viewport,
+  { frame, workletViewport: { liveCamera }, drawFor }: Viewport,
   dispatch: Dispatch,
 ): CanvasGestures {
   const trail = useSharedValue<Point[]>([]);

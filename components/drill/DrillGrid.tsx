@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useViewSize } from '@/components/ui/use-view-size';
 import { LIST_DRAW_DISTANCE, space } from '@/constants/theme';
 
 interface Props<Item> {
@@ -17,13 +18,13 @@ const LET_CONTENT_SHIFT = { disabled: true };
 
 /** As many columns as fit, and at least two unless the text is large. Only the cards in view are drawn. */
 export function DrillGrid<Item extends { id: string }>({ drills, renderCard }: Props<Item>): ReactNode {
-  const [width, setWidth] = useState(0);
+  const [{ width }, measuredViewProps] = useViewSize();
   const { fontScale } = useWindowDimensions();
   const minColumnCount = useIsLargeText() ? 1 : 2;
   const columns = Math.max(minColumnCount, Math.round(width / (USUAL_CELL_WIDTH * fontScale)));
   const cardWidth = Math.floor((width - 2 * EDGE) / columns) - GAP;
   return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={styles.grid} {...measuredViewProps}>
       {width > 0 && (
         <FlashList
           drawDistance={LIST_DRAW_DISTANCE}

@@ -5,6 +5,7 @@ import { DiagramView } from '@/components/diagram/DiagramView';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useViewSize } from '@/components/ui/use-view-size';
 import type { Court, Step } from '@/types/drill';
 
 const DIAGRAM_HEIGHT = 320;
@@ -18,14 +19,14 @@ interface Props {
 /** A diagram, one step at a time, with its legend and caption. */
 export function StepPager({ court, steps }: Props): ReactNode {
   const [page, setPage] = useState(0);
-  const [width, setWidth] = useState(0);
+  const [{ width }, measuredViewProps] = useViewSize();
   const index = Math.max(0, Math.min(page, steps.length - 1));
   const step = steps[index];
   const position = `Step ${index + 1} of ${steps.length || 1}`;
   const hasPages = steps.length > 1;
   return (
     <Column gap="snug">
-      <View style={styles.centered} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View style={styles.centered} {...measuredViewProps}>
         <DiagramView
           court={court}
           step={step}

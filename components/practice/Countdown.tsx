@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
+import { useViewSize } from '@/components/ui/use-view-size';
 import { colors, fontSize, radius, shadow, space } from '@/constants/theme';
 import { formatCountdown } from '@/utils/practice/durations';
 
@@ -42,7 +43,7 @@ export function Countdown({
   height,
   isRound,
 }: Props): ReactNode {
-  const [width, setWidth] = useState(0);
+  const [{ width }, measuredViewProps] = useViewSize();
   const digits = formatCountdown(secondsLeft);
   const { d, length } = ringAround(width, height);
   const fitting = (width - space.huge) / (Math.max(digits.length, '00:00'.length) * CHARACTER_WIDTH);
@@ -51,7 +52,7 @@ export function Countdown({
   return (
     <View
       style={[styles.dial, { height }, isRound && styles.round, isCalling && styles.calling]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      {...measuredViewProps}
     >
       <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
         <Path d={d} fill="none" stroke={isCalling ? colors.accent : colors.border} strokeWidth={RING} />

@@ -5,6 +5,7 @@ import { DiagramView } from '@/components/diagram/DiagramView';
 import { IconButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useViewSize } from '@/components/ui/use-view-size';
 import type { DrillFields } from '@/types/drill';
 import { drawnSteps } from '@/utils/practice/drawn-steps';
 
@@ -16,7 +17,7 @@ interface Props {
 /** What to say and what to show. The step buttons flank the diagram, to leave its height to the countdown. */
 export const DrillAtAGlance = memo(function DrillAtAGlance({ drill, diagramHeight }: Props): ReactNode {
   const [chosen, setChosen] = useState(0);
-  const [width, setWidth] = useState(0);
+  const [{ width }, measuredViewProps] = useViewSize();
   const steps = drawnSteps(drill);
   const index = Math.min(chosen, steps.length - 1);
   const step = steps[index];
@@ -47,11 +48,7 @@ export const DrillAtAGlance = memo(function DrillAtAGlance({ drill, diagramHeigh
                 onPress={() => setChosen(index - 1)}
               />
             )}
-            <Column
-              fill
-              style={styles.centered}
-              onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-            >
+            <Column fill style={styles.centered} {...measuredViewProps}>
               <DiagramView
                 court={drill.court}
                 step={step}

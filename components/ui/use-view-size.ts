@@ -1,0 +1,38 @@
+import { type RefObject, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
+
+interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface MeasuredViewProps {
+  readonly ref: RefObject<View | null>;
+  readonly onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/**
+ * Returns the size of a view, and the props to spread on that view. The size is first read in a
+ * layout effect, because `onLayout` alone would paint one frame at size zero.
+ */
+export function useViewSize(): [Size, MeasuredViewProps] {
+  const ref = useRef<View>(null);
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+
+  useLayoutEffect(() => {
+    const { offsetWidth = 0, offsetHeight = 0 } = ref.current ?? {};
+    setSize({ width: offsetWidth, height: offsetHeight });
+  }, []);
+
+  const onLayout = useCallback(
+    ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+      // `offsetWidth` and `offsetHeight` are rounded too, so the first event causes no render.
+      const width = Math.round(layout.width);
+      const height = Math.round(layout.height);
+      if (width !== size.width || height !== size.height) setSize({ width, height });
+    },
+    [size],
+  );
+
+  return [size, useMemo(() => ({ ref, onLayout }), [onLayout])];
+}
