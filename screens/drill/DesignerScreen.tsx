@@ -1,4 +1,4 @@
-import { Stack, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ActionBarSheet } from '@/components/designer/ActionBar';
@@ -33,7 +33,6 @@ import { drillName, isUntouched } from '@/utils/drill/new-drill';
 
 const LIBRARY = '/drills';
 const DETAILS_WIDTH = 380;
-const NO_SWIPE_BACK = { gestureEnabled: false };
 
 function Designer({ drill }: { drill: Drill }): ReactNode {
   const { editor, dispatch } = useDesigner(drill.id);
@@ -146,13 +145,7 @@ export function DesignerScreen(): ReactNode {
   useNewDrillExit(id, fresh !== undefined);
   // A drill that is deleted on the way out shouldn't flash "not found" as its screen fades.
   if (!drill) return isFocused && <MissingScreen what="drill" parent={LIBRARY} />;
-  return (
-    <>
-      {/* On iOS a line drawn from left to right would otherwise swipe the screen away. */}
-      <Stack.Screen options={NO_SWIPE_BACK} />
-      <Designer key={id} drill={drill} />
-    </>
-  );
+  return <Designer key={id} drill={drill} />;
 }
 
 const styles = StyleSheet.create({

@@ -86,6 +86,12 @@ export function DrillBrowser({ firstFilters, prefersStarters, onOpen, renderActi
   const search = useMemo(() => createSearch<ListedDrill>(shelved, searchedTexts), [shelved]);
   const shown = useMemo(() => filterDrills(search(query), filter), [search, query, filter]);
 
+  function openDrill(drill: ListedDrill): void {
+    // Copying a starter drill makes `hasOwnDrills` true, which must not change `shelf`.
+    if (shelf === 'starters') setShelf(shelf);
+    onOpen(drill);
+  }
+
   function markOf(drill: ListedDrill): DrillMark | undefined {
     if (drill.groupId) return { label: 'Shared', icon: 'users' };
     return copiedIds.has(drill.id) ? { label: 'Copied', icon: 'check' } : undefined;
@@ -169,7 +175,7 @@ export function DrillBrowser({ firstFilters, prefersStarters, onOpen, renderActi
               width={width}
               mark={markOf(drill)}
               action={renderAction(drill)}
-              onPress={() => onThisShelf(onOpen)(drill)}
+              onPress={() => openDrill(drill)}
             />
           )}
         />

@@ -11,6 +11,9 @@ import { useEditorModule } from '@/screens/shell/LazyEditor';
 import { LoadGate } from '@/screens/shell/LoadGate';
 import { STACK_OPTIONS } from '@/screens/shell/stack-options';
 
+// On iOS a line drawn from left to right would otherwise swipe the screen away.
+const DESIGNER_OPTIONS = { ...STACK_OPTIONS, gestureEnabled: false };
+
 function ProfileGate(): ReactNode {
   const { uid } = useWorkspace();
   const hasProfile = useWorkspaceState((state) => state.tables.coaches.has(uid));
@@ -20,7 +23,7 @@ function ProfileGate(): ReactNode {
   if (!hasProfile) return <WithoutProfile />;
   return (
     <Stack
-      screenOptions={STACK_OPTIONS}
+      screenOptions={({ route }) => (route.name === 'drill/[id]' ? DESIGNER_OPTIONS : STACK_OPTIONS)}
       screenLayout={({ route, children }) => (
         <FocusedScene>
           <LoadGate routeName={route.name}>{children}</LoadGate>
