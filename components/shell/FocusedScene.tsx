@@ -8,7 +8,8 @@ export function FocusedScene({ children }: { children: ReactNode }): ReactNode {
   return <View style={[styles.scene, isBehind && behind]}>{children}</View>;
 }
 
-// Unlike `display: none`, this keeps their layout and scroll position.
-const behind: object = { visibility: 'hidden' };
+// Unlike `display: none`, this keeps their layout and scroll position. `contentVisibility` spares the browser
+// a style recalculation of every descendant.
+const behind: object = { visibility: 'hidden', contentVisibility: 'hidden' };
 
 const styles = StyleSheet.create({ scene: { flex: 1 } });
