@@ -5,7 +5,7 @@ import { PrimitiveShapes } from '@/components/diagram/PrimitiveShapes';
 import { Deferred } from '@/components/ui/Deferred';
 import { radius } from '@/constants/theme';
 import type { Court } from '@/types/drill';
-import { fitCanvas } from '@/utils/diagram/canvas';
+import { type Frame, frameFor } from '@/utils/designer/camera';
 import { stepDrawing } from '@/utils/diagram/drawing';
 import type { Scene } from '@/utils/diagram/scene';
 
@@ -22,6 +22,15 @@ interface Props {
   readonly isDeferred?: boolean;
 }
 
+function DiagramSvg({ court, step, frame }: Pick<Props, 'court' | 'step'> & { frame: Frame }): ReactElement {
+  const { width, height, primitives } = stepDrawing(court, step, frame.isSideways);
+  return (
+    <Svg width={frame.width} height={frame.height} viewBox={`0 0 ${width} ${height}`}>
+      <PrimitiveShapes primitives={primitives} />
+    </Svg>
+  );
+}
+
 /** A still picture of one step, as large as fits its box. */
 export const DiagramView = memo(function DiagramView({
   court,
@@ -32,14 +41,9 @@ export const DiagramView = memo(function DiagramView({
   label = 'Drill diagram',
   isDeferred = false,
 }: Props): ReactElement {
-  const { zoom, isSideways } = fitCanvas(court, maxWidth, maxHeight, mayTurn);
-  const { width, height, primitives } = stepDrawing(court, step, isSideways);
-  const size = { width: width * zoom, height: height * zoom };
-  const svg = (
-    <Svg {...size} viewBox={`0 0 ${width} ${height}`}>
-      <PrimitiveShapes primitives={primitives} />
-    </Svg>
-  );
+  const frame = frameFor(court, { width: maxWidth, height: maxHeight }, mayTurn);
+  const size = { width: frame.width, height: frame.height };
+  const svg = <DiagramSvg court={court} step={step} frame={frame} />;
   return (
     <View accessible role="img" aria-label={label} style={[styles.frame, size]}>
       {isDeferred ? <Deferred>{svg}</Deferred> : svg}

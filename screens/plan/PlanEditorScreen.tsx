@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DurationMeter } from '@/components/plan/DurationMeter';
 import { Button } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { StackScreen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
@@ -88,7 +89,11 @@ function PlanEditor({ plan }: { plan: Plan }): ReactNode {
             plan={plan}
             blocks={blocks}
             header={header}
-            footer={<AddBlock plan={plan} onOpen={setOpenBlockId} />}
+            footer={
+              <Deferred>
+                <AddBlock plan={plan} onOpen={setOpenBlockId} />
+              </Deferred>
+            }
             onOpen={setOpenBlockId}
           />
         </Column>
