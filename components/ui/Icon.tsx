@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/components/ui/Text';
 import { colors, radius } from '@/constants/theme';
@@ -13,13 +13,13 @@ interface Props {
 }
 
 /** Decoration only: the control or row around it carries the name. Its box holds its place while the font loads. */
-export function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
   return (
     <View aria-hidden style={[styles.centered, { width: size, height: size }]}>
       <Feather name={name} size={size} color={colors[color]} />
     </View>
   );
-}
+});
 
 /** An icon on a gold-washed tile. */
 export function IconTile({ name, color = 'accent' }: Omit<Props, 'size'>): ReactNode {
