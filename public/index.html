@@ -52,10 +52,28 @@
       textarea {
         field-sizing: content;
       }
+      /* Appears only on a slow first download. The app's first render removes it. */
+      #splash {
+        margin: auto;
+        color: #a9a9a9;
+        font-size: 15px;
+        text-align: center;
+        animation: fade-in 200ms 800ms backwards;
+      }
+      @keyframes fade-in {
+        from {
+          opacity: 0;
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>Drillwright needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="splash" role="status">
+        <img src="/icon-192.png" alt="" width="96" height="96" />
+        <p>Opening Drillwright…</p>
+      </div>
+    </div>
   </body>
 </html>

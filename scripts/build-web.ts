@@ -7,8 +7,8 @@ export async function writeServiceWorker(site: string): Promise<void> {
   await generateSW({
     globDirectory: site,
     globPatterns: ['**/*.{html,js,css,ttf,png,svg,wav,webmanifest}'],
-    // Expo keeps a package's assets under the package's own path, which Workbox would skip.
-    globIgnores: [],
+    // Paper bundles this 1.3 MB font, which no screen uses. The default, node_modules, would skip our icon font too.
+    globIgnores: ['**/MaterialCommunityIcons.*.ttf'],
     swDest: `${site}/service-worker.js`,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [VIEWER_PATHS],
