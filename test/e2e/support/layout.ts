@@ -8,7 +8,7 @@ const CONTROL_SELECTOR =
 const MAX_TAB_PRESSES = 150;
 
 /** The open dialog, or else the whole page. */
-async function getTopLayer(page) {
+export async function getTopLayer(page) {
   const dialogs = page.getByRole('dialog');
   return (await dialogs.count()) > 0 ? dialogs.last() : page.locator('body');
 }

@@ -5,8 +5,9 @@ import { resizeViewport } from '@/test/e2e/support/layout';
 import { getRoute, LONG_SEASON_NAME, LONG_TITLE } from '@/test/e2e/support/routes';
 import { collectErrors, signIn } from '@/test/e2e/support/test';
 import { newCoach } from '@/test/support/coaches';
-import { make } from '@/test/support/records';
+import { blocksOf, make } from '@/test/support/records';
 import { updateRecord } from '@/utils/edits/changes';
+import { newStation } from '@/utils/practice/stations';
 import { localDate } from '@/utils/wall-clock';
 
 /** The sample club, with names long enough to overflow a row. */
@@ -20,7 +21,15 @@ async function createClub() {
     updateRecord('athletes', 'athlete0', { name: 'Anastasia Wolfeschlegelsteinhausenbergerdorff' }),
     updateRecord('locations', 'gym', { name: 'Abraham Lincoln Middle School and Recreation Center' }),
   ]);
-  await coach.seed(make('drills', 'drill', { name: LONG_TITLE }));
+  const stations = [newStation({ title: LONG_TITLE, drillId: 'drill' }), newStation()];
+  await coach.seed(
+    make('drills', 'drill', { name: LONG_TITLE }),
+    make('plans', 'stations', {
+      date: '2020-01-06',
+      rosterGroupIds: ['falcons'],
+      blocks: blocksOf({ stations }),
+    }),
+  );
   const { groupId } = await coach.read('seasons', 'falcons');
   const { code } = await coach.call('createShareCode', { planId });
   const { token } = await coach.call('createTeamLink', { seasonId: 'falcons' });
@@ -69,7 +78,10 @@ export const test = base.extend({
       const isLoaded = device.reusableRoute === route;
       device.reusableRoute = null;
       await resizeViewport(device.page, viewport);
-      if (!isLoaded) await (route.open ? route.open(device.page, params) : device.page.goto(getPath(route)));
+      if (!isLoaded)
+        await (route.open
+          ? route.open(device.page, params, getPath(route))
+          : device.page.goto(getPath(route)));
       await expectRoute(name);
       return device.page;
     }

@@ -1,3 +1,4 @@
+import { SHEETS } from '@/test/e2e/support/sheets';
 import { button, field, text } from '@/test/e2e/support/test';
 
 export const LONG_TITLE = 'Transition defense and the full-court press break before the regional semifinal';
@@ -254,4 +255,4 @@ export const ROUTES = [
   ...VISITOR_ROUTES.map((route) => ({ ...route, account: 'visitor' })),
 ];
 
-export const getRoute = (name) => ROUTES.find((route) => route.name === name);
+export const getRoute = (name) => [...ROUTES, ...SHEETS].find((route) => route.name === name);
