@@ -73,7 +73,7 @@ export type Action =
   | GestureAction
   | SelectionAction
   | StepAction
-  | { readonly type: 'undo' | 'redo' | 'mirror' | 'stop' | 'addObject' }
+  | { readonly type: 'undo' | 'redo' | 'mirror' | 'stop' | 'addItem' }
   | { readonly type: 'select'; readonly id: string | null }
   | { readonly type: 'tool'; readonly tool: Tool }
   | { readonly type: 'details'; readonly values: DetailValues };

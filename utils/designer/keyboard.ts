@@ -1,3 +1,4 @@
+import type { LineKind, ObjectType } from '@/types/drill';
 import {
   type Design,
   SELECT_TOOL,
@@ -6,6 +7,7 @@ import {
   withEditor,
   withSteps,
 } from '@/utils/designer/editor';
+import { moveLineEnd } from '@/utils/designer/lines';
 import { newObject } from '@/utils/designer/objects';
 import { toCanvas } from '@/utils/diagram/canvas';
 
@@ -13,18 +15,39 @@ import { toCanvas } from '@/utils/diagram/canvas';
 
 const COURT_CENTER = { x: 0.5, y: 0.5 };
 
-/** Adds the active tool's object and selects it, so that the arrow keys move it next. */
-export function addObjectAtCenter(design: Design, objectId: string): Design {
-  const { tool } = design.editor;
-  if (tool.name !== 'object') return design;
+/** In canvas units. */
+const NEW_LINE_LENGTH = 60;
+
+function addObjectAtCenter(design: Design, type: ObjectType, objectId: string): Design {
   const { court } = design.drill;
   const step = shownStep(design);
-  const object = newObject(court, step, tool.type, toCanvas(court, COURT_CENTER), objectId);
+  const object = newObject(court, step, type, toCanvas(court, COURT_CENTER), objectId);
   const updated = withSteps(design, [{ ...step, objects: [...step.objects, object] }]);
   return withEditor(updated, {
     selectedId: objectId,
-    activity: { state: tool.type === 'text' ? 'labelling' : 'idle' },
+    activity: { state: type === 'text' ? 'labelling' : 'idle' },
   });
+}
+
+/** The line points up or down, whichever leads toward the center of the court. */
+function addLineFromSelection(design: Design, kind: LineKind, lineId: string): Design {
+  const { object: source } = selectionOf(design);
+  if (!source || source.type === 'text') return design;
+  const start = { x: source.x, y: source.y };
+  const line = moveLineEnd(
+    design.drill.court,
+    { id: lineId, kind, points: [start, start], fromId: source.id, toId: null },
+    { x: 0, y: start.y < COURT_CENTER.y ? NEW_LINE_LENGTH : -NEW_LINE_LENGTH },
+  );
+  const step = shownStep(design);
+  return withEditor(withSteps(design, [{ ...step, lines: [...step.lines, line] }]), { selectedId: lineId });
+}
+
+/** Adds the active tool's object or line and selects it, so that the arrow keys move it next. */
+export function addItem(design: Design, itemId: string): Design {
+  const { tool } = design.editor;
+  if (tool.name === 'object') return addObjectAtCenter(design, tool.type, itemId);
+  return tool.name === 'line' ? addLineFromSelection(design, tool.kind, itemId) : design;
 }
 
 /** With a line tool active, selecting one object and then another joins them with the line `lineId`. */

@@ -8,7 +8,7 @@ import { distanceToLine } from '@/utils/diagram/line-geometry';
 import { holderOf } from '@/utils/diagram/possession';
 import { isBall, type Scene, withObjectsAt } from '@/utils/diagram/scene';
 import { keepOnSurface } from '@/utils/diagram/spacing';
-import { distance, lowest } from '@/utils/diagram/vectors';
+import { distance, lowest, shifted } from '@/utils/diagram/vectors';
 
 // In screen points.
 const SHORTEST_STROKE = 16;
@@ -102,6 +102,12 @@ export function movePoint(court: Court, scene: Scene, line: Line, index: number,
   const others = { ...scene, lines: scene.lines.filter(({ id }) => id !== line.id) };
   const { point, objectId } = snapEnd(court, others, touch, line.points.at(index === 0 ? -1 : 0));
   return { ...line, points: replaced(point), [index === 0 ? 'fromId' : 'toId']: objectId };
+}
+
+/** Moves the last point by `offset`, in canvas units, and detaches it from its object. */
+export function moveLineEnd(court: Court, line: Line, offset: Point): Line {
+  const end = freePoint(court, shifted(toCanvas(court, line.points.at(-1)!), offset));
+  return { ...line, points: [...line.points.slice(0, -1), end], toId: null };
 }
 
 /** Puts each line's ends back on the objects that they name, and frees those whose object is gone. */

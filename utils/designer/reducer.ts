@@ -13,7 +13,7 @@ import {
 } from '@/utils/designer/editor';
 import { applyGesture } from '@/utils/designer/gestures';
 import { remember, travel } from '@/utils/designer/history';
-import { addObjectAtCenter, selectItem } from '@/utils/designer/keyboard';
+import { addItem, selectItem } from '@/utils/designer/keyboard';
 import { applyToSelection } from '@/utils/designer/selection';
 import { applyToSteps } from '@/utils/designer/steps';
 import { mirror, withDetails } from '@/utils/designer/whole-drill';
@@ -44,8 +44,8 @@ function apply(design: Design, interrupted: Activity, action: Action, id: string
       return withDetails(design, action.values);
     case 'select':
       return selectItem(design, action.id, id);
-    case 'addObject':
-      return addObjectAtCenter(design, id);
+    case 'addItem':
+      return addItem(design, id);
     case 'tool': {
       const isForAdding = action.tool.name === 'object' || action.tool.name === 'line';
       return withEditor(design, {

@@ -1,4 +1,4 @@
-import type { DiagramObject, Line } from '@/types/drill';
+import type { Court, DiagramObject, Line } from '@/types/drill';
 import {
   type Design,
   type SelectionAction,
@@ -7,7 +7,7 @@ import {
   withEditor,
   withSteps,
 } from '@/utils/designer/editor';
-import { withEndsMended, withLine } from '@/utils/designer/lines';
+import { moveLineEnd, withEndsMended, withLine } from '@/utils/designer/lines';
 import { duplicateOf, moveObject, turnedBy, withObject } from '@/utils/designer/objects';
 import { isPerson, rotationOf } from '@/utils/diagram/scene';
 
@@ -65,7 +65,8 @@ function applyToObject(design: Design, object: DiagramObject, action: SelectionA
   }
 }
 
-function changedLine(line: Line, action: SelectionAction): Line {
+function applyToLine(court: Court, line: Line, action: SelectionAction): Line {
+  if (action.type === 'nudge') return moveLineEnd(court, line, action.by);
   if (action.type === 'restyle') return { ...line, kind: action.kind };
   return action.type === 'straighten' ? { ...line, points: [line.points[0]!, line.points.at(-1)!] } : line;
 }
@@ -74,5 +75,6 @@ export function applyToSelection(design: Design, action: SelectionAction, id: st
   const { object, line } = selectionOf(design);
   if (action.type === 'delete' && (object ?? line)) return withoutSelection(design);
   if (object) return applyToObject(design, object, action, id);
-  return line ? withSteps(design, [withLine(shownStep(design), changedLine(line, action))]) : design;
+  if (!line) return design;
+  return withSteps(design, [withLine(shownStep(design), applyToLine(design.drill.court, line, action))]);
 }

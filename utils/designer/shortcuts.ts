@@ -39,7 +39,7 @@ export function shortcutFor(press: KeyPress, frame: Frame, hasSelection: boolean
     return key === 'd' && hasSelection ? { type: 'duplicate' } : null;
   }
   if (key === 'escape') return { type: 'select', id: null };
-  if (key === 'a') return { type: 'addObject' };
+  if (key === 'a') return { type: 'addItem' };
   if (!hasSelection) return null;
   if (key === 'delete' || key === 'backspace') return { type: 'delete' };
   const way = WAYS.find((name) => key === `arrow${name}`);

@@ -44,6 +44,7 @@ const PLAIN = [
 const onSelection = fc.oneof(
   ...['delete', 'duplicate', 'turn', 'straighten'].map((type) => action(type)),
   action('nudge', { by: anyPoint }),
+  action('addItem'),
   action('label', { label: anyWords }),
   action('restyle', { kind: anyKind }),
   anyPoint.map((at) => [{ type: 'tool', tool: { name: 'move' } }, tap(at)]),
