@@ -12,15 +12,15 @@ import { useSeasonRecords } from '@/hooks/season/use-season-records';
 import { useSeasonSetup } from '@/hooks/season/use-season-setup';
 import { useDefaultRosterGroupIds } from '@/hooks/team/use-default-roster-groups';
 import { useRecordForm } from '@/hooks/use-record-form';
-import { useCoach, useReadTables } from '@/hooks/use-records';
+import { useCoach, useOwnRecords, useReadTables } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
 import { CoachGroupField, RosterGroupsField } from '@/screens/team/LinkFields';
 import type { FieldsOf, Season } from '@/types/records';
-import { inEdits } from '@/utils/edits/changes';
+import { inEdits, updateRecord } from '@/utils/edits/changes';
 import { countOf } from '@/utils/format';
 import { packEdits } from '@/utils/import/batches';
 import { updatePlan } from '@/utils/plan/plan-changes';
-import { newSeasonFields, seasonSchemaAround } from '@/utils/season/seasons';
+import { matchesSeason, newSeasonFields, seasonSchemaAround } from '@/utils/season/seasons';
 import { propagateRosterGroups } from '@/utils/team/roster-links';
 
 interface Props {
@@ -40,25 +40,31 @@ export function SeasonSheet({ season, onCreated, onClose }: Props): ReactNode {
   const saveEdits = useSaveEdits();
   const readTables = useReadTables();
 
+  const [movesPlans, setMovesPlans] = useState(true);
+  const movablePlans = useOwnRecords('plans').filter(
+    (plan) => !season && plan.seasonId === null && matchesSeason(plan, form.values),
+  );
+  const movedPlans = movesPlans ? movablePlans : [];
+  const plans = [...useSeasonRecords('plans', season?.id), ...movedPlans];
+
   const [sharesPlans, setSharesPlans] = useState(true);
   const isNewlyShared = form.values.groupId !== null && form.values.groupId !== record.initial.groupId;
-  const plans = useSeasonRecords('plans', season?.id);
   const privatePlans = isNewlyShared ? plans.filter(({ groupId }) => groupId === null) : [];
+  const sharedPlans = sharesPlans ? privatePlans : [];
 
   function save(values: FieldsOf<'seasons'>): boolean {
     if (!record.save(values)) return false;
-    if (season) {
-      const following = sharesPlans ? privatePlans : [];
-      const rosterChange = { previousIds: record.initial.rosterGroupIds, nextIds: values.rosterGroupIds };
-      return saveEdits([
-        ...packEdits(following.map((plan) => updatePlan(plan, { groupId: values.groupId }, readTables()))),
-        ...inEdits(propagateRosterGroups(plans, rosterChange, today)),
-      ]);
+    if (!season) {
+      choose(record.id);
+      startSetup(record.id);
+      onCreated?.();
     }
-    choose(record.id);
-    startSetup(record.id);
-    onCreated?.();
-    return true;
+    const previousIds = season ? record.initial.rosterGroupIds : [];
+    return saveEdits([
+      ...inEdits(movedPlans.map(({ id }) => updateRecord('plans', id, { seasonId: record.id }))),
+      ...packEdits(sharedPlans.map((plan) => updatePlan(plan, { groupId: values.groupId }, readTables()))),
+      ...inEdits(propagateRosterGroups(plans, { previousIds, nextIds: values.rosterGroupIds }, today)),
+    ]);
   }
 
   return (
@@ -72,6 +78,14 @@ export function SeasonSheet({ season, onCreated, onClose }: Props): ReactNode {
         <SportField {...form.field('sport')} />
         <AgeGroupField {...form.field('ageGroup')} />
       </Pair>
+      {movablePlans.length > 0 && (
+        <Toggle
+          label={`Add ${countOf(movablePlans.length, 'plan')} that you already made`}
+          hint="A plan needs a season to show on the team link."
+          value={movesPlans}
+          onChange={setMovesPlans}
+        />
+      )}
       <RosterGroupsField {...form.field('rosterGroupIds')} />
       <CoachGroupField
         hint="Its coaches can read the season and plan its practices."

@@ -32,6 +32,37 @@ test("the team link's sheet links a roster group to the season and its upcoming 
   await expect.poll(() => coach.read('plans', 'plan')).toMatchObject({ rosterGroupIds: ['varsity'] });
 });
 
+test.describe('a new season, with plans that have none', () => {
+  test.beforeEach(async ({ page, coach }) => {
+    await coach.seed(
+      varsity(),
+      make('plans', 'matching', { date: TODAY }),
+      make('plans', 'earlier', { date: plusDays(TODAY, -1) }),
+      make('plans', 'otherAgeGroup', { date: TODAY, ageGroup: 'U8' }),
+    );
+    await signIn(page, coach, '/connect');
+    await expect(checkbox(page, 'Varsity')).toBeVisible();
+    await page.getByRole('tab', { name: 'Season' }).click();
+    await button(page, 'Create season').click();
+    await field(page, 'Name').fill('Otters');
+    await expect(text(page, 'Add 1 plan that you already made')).toBeVisible();
+  });
+
+  test('gives the matching plan its id and roster group', async ({ page, coach }) => {
+    await button(page, 'Save').click();
+    await expect
+      .poll(() => coach.read('plans', 'matching'))
+      .toMatchObject({ seasonId: expect.any(String), rosterGroupIds: ['varsity'] });
+  });
+
+  test('leaves the plan unchanged when the toggle is off', async ({ page, coach }) => {
+    await text(page, 'Add 1 plan that you already made').click();
+    await button(page, 'Save').click();
+    await expect.poll(() => coach.list('seasons')).toHaveLength(1);
+    expect(await coach.read('plans', 'matching')).toMatchObject({ seasonId: null, rosterGroupIds: [] });
+  });
+});
+
 test('a blank plan joins the current season', async ({ page, coach }) => {
   await coach.seed(makeSeason('season', { name: 'Otters' }));
   await signIn(page, coach, '/plans');

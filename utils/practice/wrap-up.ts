@@ -8,9 +8,9 @@ import { capitalize } from '@/utils/format';
 import { MINUTE_SECONDS, toMinutes } from '@/utils/practice/durations';
 import { sumOf, turnsOfBlock } from '@/utils/practice/run';
 import { mentions } from '@/utils/season/focus-tags';
+import { matchesSeason } from '@/utils/season/seasons';
 import { type Skill, skillKey, suggestedSkills } from '@/utils/season/skills';
 import { minutesByTag } from '@/utils/season/time-spent';
-import { isSameSport } from '@/utils/sport';
 
 const SKILLS_FROM_DRILLS = 3;
 
@@ -42,12 +42,7 @@ export function finishPlan(plan: Plan, run: Run | undefined): RecordChange {
 export function seasonToRateIn(plan: Plan, seasons: Tables['seasons']): Season | undefined {
   if (plan.seasonId) return seasons.get(plan.seasonId);
   const matching = [...seasons.values()].filter(
-    ({ ownerId, sport, ageGroup, startDate, endDate }) =>
-      ownerId === plan.ownerId &&
-      ageGroup === plan.ageGroup &&
-      isSameSport(sport, plan.sport) &&
-      startDate <= plan.date &&
-      plan.date <= endDate,
+    (season) => season.ownerId === plan.ownerId && matchesSeason(plan, season),
   );
   return matching.length === 1 ? matching[0] : undefined;
 }

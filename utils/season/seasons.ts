@@ -1,9 +1,10 @@
-import type { Coach, FieldsOf, Phase, Season } from '@/types/records';
+import type { Coach, FieldsOf, Phase, Plan, Season } from '@/types/records';
 import { seasonFieldsSchema } from '@/types/season';
 import { formatDate } from '@/utils/format';
 import { compareKeys, sortedByKey } from '@/utils/lists';
-import { weekNumber } from '@/utils/season/date-range';
+import { isWithin, weekNumber } from '@/utils/season/date-range';
 import { formatDaysAway } from '@/utils/season/wording';
+import { isSameSport } from '@/utils/sport';
 import { deviceTimeZone, isTimeZone } from '@/utils/time-zone';
 import { daysBetween, plusDays } from '@/utils/wall-clock';
 
@@ -38,6 +39,13 @@ export function seasonSchemaAround(phases: readonly Phase[]): typeof seasonField
       refuse('endDate', `The phase “${last.name}” ends on ${formatDate(last.endDate)}. Move it first.`);
     if (!isTimeZone(timeZone)) refuse('timeZone', 'must be a name such as America/Chicago');
   });
+}
+
+/** Whether the plan has the season's sport and age group, and is within its dates. */
+export function matchesSeason(plan: Plan, season: FieldsOf<'seasons'>): boolean {
+  return (
+    plan.ageGroup === season.ageGroup && isSameSport(plan.sport, season.sport) && isWithin(season, plan.date)
+  );
 }
 
 /** Those under way, then those to come, then those that are over; in each, the nearest to today first. */
