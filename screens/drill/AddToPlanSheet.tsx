@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PlanChoices } from '@/components/drill/PlanChoices';
+import { PlanChoices } from '@/components/plan/PlanChoices';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
@@ -62,7 +62,7 @@ export function AddToPlanSheet({ drill, onAdded, onClose }: Props): ReactNode {
         <View style={styles.search}>
           <SearchField
             label="Search plans"
-            placeholder="Title, focus or location"
+            placeholder="Title, sport, focus or place"
             value={query}
             onChange={setQuery}
           />

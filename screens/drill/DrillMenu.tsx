@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
-import { PlanChoices } from '@/components/drill/PlanChoices';
+import { PlanChoices } from '@/components/plan/PlanChoices';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup, ListRow } from '@/components/ui/List';

@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { PlanRow } from '@/components/plan/PlanRow';
+import { StyleSheet, View } from 'react-native';
+import { PlanChoices } from '@/components/plan/PlanChoices';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { usePlanSearch } from '@/hooks/plan/use-plan-search';
@@ -22,23 +20,22 @@ export function CopyPlanSheet({
   const today = useToday();
   return (
     <Sheet tall title="Copy a plan" onClose={onClose}>
-      <Column fill style={styles.content}>
+      <View style={styles.search}>
         <SearchField
           label="Search plans to copy"
           placeholder="Title, sport, focus or place"
           value={query}
           onChange={setQuery}
         />
-        <FlashList
-          data={usePlanSearch(query)}
-          renderItem={({ item }) => <PlanRow plan={item} today={today} onPress={onPick} />}
-          ListEmptyComponent={<Text color="textSoft">No plan matches. Try fewer words.</Text>}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-        />
-      </Column>
+      </View>
+      <PlanChoices
+        plans={usePlanSearch(query)}
+        today={today}
+        empty={<Text color="textSoft">No plan matches. Try fewer words.</Text>}
+        onChoose={onPick}
+      />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: space.gutter } });
+const styles = StyleSheet.create({ search: { paddingHorizontal: space.gutter, paddingBottom: space.snug } });

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PlanRow } from '@/components/plan/PlanRow';
-import { space } from '@/constants/theme';
+import { LIST_DRAW_DISTANCE, space } from '@/constants/theme';
 import type { Plan } from '@/types/records';
 
 interface Props {
@@ -16,6 +16,7 @@ interface Props {
 export function PlanChoices({ plans, today, empty, onChoose }: Props): ReactNode {
   return (
     <FlashList
+      drawDistance={LIST_DRAW_DISTANCE}
       data={plans}
       keyExtractor={({ id }) => id}
       ListEmptyComponent={empty}
