@@ -5,6 +5,8 @@ import { colors, space } from '@/constants/theme';
 import type { SkillRating } from '@/types/records';
 import { daysBetween } from '@/utils/wall-clock';
 
+export const GRID_RATINGS = [5, 3, 1];
+
 const INSET = space.xs;
 const RATINGS_READ_OUT = 8;
 
@@ -26,7 +28,7 @@ export function TrendLine({ history, width, height }: Props): ReactNode {
   return (
     <View accessible role="img" aria-label={`${latest.name} trend: ${recent.join(', ')}`}>
       <Svg width={width} height={height}>
-        {[1, 3, 5].map((rating) => (
+        {GRID_RATINGS.map((rating) => (
           <Line key={rating} x1={0} x2={width} y1={yOf(rating)} y2={yOf(rating)} stroke={colors.raised} />
         ))}
         <Polyline

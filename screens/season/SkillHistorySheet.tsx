@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { FirstFew } from '@/components/season/FirstFew';
-import { TrendLine } from '@/components/season/TrendLine';
+import { TrendChart } from '@/components/season/TrendChart';
 import { Button, IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeleteRatings } from '@/hooks/season/use-delete-ratings';
 import { formatDate } from '@/utils/format';
 import type { TrackedSkill } from '@/utils/season/skills';
-
-const TREND_SIZE = { width: 272, height: 104 };
 
 interface Props {
   skill: TrackedSkill;
@@ -29,9 +25,7 @@ export function SkillHistorySheet({ skill: { name, history }, isOwner, onEdit, o
       footer={isOwner && <Button label="Rename or delete" icon="edit-2" onPress={onEdit} />}
       onClose={onClose}
     >
-      <Card style={styles.chart}>
-        <TrendLine history={history} {...TREND_SIZE} />
-      </Card>
+      <TrendChart history={history} />
       <FirstFew items={[...history].reverse()} count={10}>
         {(rating) => (
           <ListRow
@@ -55,5 +49,3 @@ export function SkillHistorySheet({ skill: { name, history }, isOwner, onEdit, o
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ chart: { alignItems: 'center' } });
