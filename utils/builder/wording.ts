@@ -36,7 +36,8 @@ export function titleFor(
   const covered = wanted.filter(
     (topic) => topic.name.length <= LIMITS.labelLength && chosen.some(({ topics }) => topics.includes(topic)),
   );
-  return (
-    capitalize(firstTwo(covered.map(({ name }) => name.toLowerCase()))) || `${ageGroup} ${sport} practice`
-  );
+  const names = [...new Set(covered.map(({ name }) => name.toLowerCase()))].slice(0, 2);
+  // A name such as "transition and finishing" is already a pair.
+  const title = names.some((name) => name.includes(' and ')) ? names[0] : names.join(' and ');
+  return title ? capitalize(title) : `${ageGroup} ${sport} practice`;
 }

@@ -170,3 +170,13 @@ describe('the library', () => {
     expect(library.map(({ id }) => id)).toEqual(['shared', 'copy', second.id]);
   });
 });
+
+it("a day's focus that names two skills is the whole title", () => {
+  const season = {
+    ...QUIET_SEASON,
+    focusOfTheDay: ['Transition and finishing'],
+    lowestRatedSkills: [{ name: 'Defense', rating: 2 }],
+  };
+  const { draft } = build({ sport: 'Basketball', tags: [] }, { season });
+  expect(draft.title).toBe('Transition and finishing');
+});
