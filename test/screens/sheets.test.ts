@@ -11,7 +11,8 @@ import {
   runAndFlush,
 } from './support/app';
 import { backend, USER } from './support/firebase';
-import { seedClub, SHARE_CODE } from './support/seed';
+import { seedClub, seedRecord, SHARE_CODE } from './support/seed';
+import { make } from '@/test/support/records';
 import { CallError } from '@/utils/call-error';
 
 /** URL, the controls to press in order, and text expected in the topmost sheet. */
@@ -133,6 +134,33 @@ test('an offline export opens its confirmation dialog', async () => {
   await runAndFlush(() => jest.advanceTimersByTime(5000));
 
   expect(getTopLayer().getByText('Export without them')).toBeOnTheScreen();
+});
+
+test('with two seasons, the team link asks which team', async () => {
+  seedRecord(make('seasons', 'second'));
+  await renderApp('/connect?view=attendance');
+  await pressControls('Team link');
+
+  expect(getTopLayer().getByText('Which team?')).toBeOnTheScreen();
+});
+
+test('saving an unnamed drill opens the name sheet', async () => {
+  seedRecord(make('drills', 'unnamed', { name: '' }));
+  await renderApp('/drill/unnamed');
+  await pressControls('Save');
+
+  expect(getTopLayer().getByText('Name this drill')).toBeOnTheScreen();
+});
+
+test('an export before the plans have synced opens its dialog', async () => {
+  const connection = backend.server.connect(USER.uid, backend.network);
+  const listenExceptPlans = (query, ...callbacks) =>
+    query.path.endsWith('/plans') ? () => {} : connection.listen(query, ...callbacks);
+  backend.server.connect = () => ({ ...connection, listen: listenExceptPlans });
+  await renderApp('/settings');
+  await pressControls('Export my data');
+
+  expect(getTopLayer().getByText("Can't export yet")).toBeOnTheScreen();
 });
 
 test('the share sheet passes the invitation to the system', async () => {

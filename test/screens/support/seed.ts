@@ -77,7 +77,7 @@ const COURSE = {
   ],
 };
 
-function seedRecord(creation) {
+export function seedRecord(creation) {
   backend.server.put(recordPath(USER.uid, creation.kind, creation.id), asRecord(creation, USER.uid));
 }
 
