@@ -14,6 +14,6 @@ export function followReleases(onWaiting: (switchOver: () => void) => void): voi
   });
   worker.register().catch(carryOn);
   document.addEventListener('visibilitychange', () => !document.hidden && worker.update().catch(carryOn));
-  // Asks the browser not to evict unsent edits when the disk runs low.
-  navigator.storage.persist().catch(carryOn);
+  // Asks the browser not to evict unsent edits when the disk runs low. WebKitGTK has no `storage`.
+  navigator.storage?.persist().catch(carryOn);
 }
