@@ -88,6 +88,18 @@ test('a pinch zooms in on its middle, drags still land under the finger, and the
 test.describe('on a computer', () => {
   test.use({ hasTouch: false, viewport: { width: 1280, height: 800 } });
 
+  test('the keyboard draws a line to empty space', async ({ page, coach }) => {
+    await coach.seed(make('drills', 'drill'));
+    await signIn(page, coach, '/drill/drill');
+    await radio(page, 'Run').press('Enter');
+    await item(page, 'Player A 1').press('Enter');
+    for (const key of ['a', 'Shift+ArrowRight']) await page.keyboard.press(key);
+
+    await expect
+      .poll(async () => (await firstStep(coach)()).lines.map(({ points }) => points[1].x > points[0].x))
+      .toEqual([true]);
+  });
+
   test('the keyboard edits a court that lies on its side, and the details are kept as typed', async ({
     page,
     coach,
