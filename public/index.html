@@ -60,6 +60,9 @@
         text-align: center;
         animation: fade-in 200ms 800ms backwards;
       }
+      #splash img {
+        border-radius: 20px;
+      }
       @keyframes fade-in {
         from {
           opacity: 0;
