@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { createAnimatedComponent, type SharedValue, useAnimatedProps } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { MovingObject, type Pose, type Stage } from '@/components/designer/MovingObject';
 import { COLOR_PALETTE } from '@/constants/diagram';
 import type { DiagramObject, Point } from '@/types/drill';
@@ -20,16 +20,17 @@ export function WetInk({ trail, guides }: InkProps): ReactNode {
   const shape = useAnimatedProps(() => ({
     d: guides ? guidePath(guides, travelOf(trail.get())) : trailPath(trail.get()),
   }));
+  // The stroke is on the group, because each animated update sets every prop of the path again.
   return (
-    <AnimatedPath
-      animatedProps={shape}
-      fill="none"
+    <G
       stroke={COLOR_PALETTE.line}
       strokeOpacity={0.7}
       strokeWidth={2}
       strokeLinecap="round"
       strokeLinejoin="round"
-    />
+    >
+      <AnimatedPath animatedProps={shape} fill="none" />
+    </G>
   );
 }
 

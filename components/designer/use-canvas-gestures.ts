@@ -98,7 +98,8 @@ export function useCanvasGestures(
         scheduleOnRN(drawFor, liveCamera.get());
       });
 
-    return Gesture.Race(tap, Gesture.Simultaneous(drag, pinch));
+    // `drag` is last: on the web each gesture measures the view, which forces a layout once `drag` has moved an object.
+    return Gesture.Race(tap, Gesture.Simultaneous(pinch, drag));
   }, [dispatch, drawFor, focus, frame, liveCamera, pinchStart, touchedDownAt, trail]);
 
   return { gesture, trail };
