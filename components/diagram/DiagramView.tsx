@@ -43,7 +43,7 @@ export const DiagramView = memo(function DiagramView({
 }: Props): ReactElement {
   const frame = frameFor(court, { width: maxWidth, height: maxHeight }, mayTurn);
   const size = { width: frame.width, height: frame.height };
-  const svg = <DiagramSvg court={court} step={step} frame={frame} />;
+  const svg = frame.zoom > 0 && <DiagramSvg court={court} step={step} frame={frame} />;
   return (
     <View accessible role="img" aria-label={label} style={[styles.frame, size]}>
       {isDeferred ? <Deferred>{svg}</Deferred> : svg}
