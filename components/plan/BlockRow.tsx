@@ -43,6 +43,22 @@ const MinutesStepper = memo(function MinutesStepper({
   );
 });
 
+/** Hidden from the keyboard and screen readers, which move a block from its sheet. */
+const DragHandle = memo(function DragHandle(): ReactNode {
+  const drag = useReorderableDrag();
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      testID="drag-handle"
+      onPressIn={drag}
+      style={[styles.handle, ownsItsTouches]}
+    >
+      <Icon name="menu" size={16} color="textFaint" />
+    </Pressable>
+  );
+});
+
 export const BlockRow = memo(function BlockRow({
   block,
   startTime,
@@ -50,22 +66,12 @@ export const BlockRow = memo(function BlockRow({
   onOpen,
   onMinutes,
 }: Props): ReactNode {
-  const drag = useReorderableDrag();
   const isWide = useIsWide();
   const isLargeText = useIsLargeText();
   return (
     <View testID="block" style={[styles.row, isLargeText && styles.stackedRow]}>
       <View style={[styles.stripe, { backgroundColor: blockKindColors[block.kind] }]} />
-      {/* Hidden from the keyboard and screen readers, which move a block from its sheet. */}
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        testID="drag-handle"
-        onPressIn={drag}
-        style={[styles.handle, ownsItsTouches]}
-      >
-        <Icon name="menu" size={16} color="textFaint" />
-      </Pressable>
+      <DragHandle />
       <Tappable onPress={() => onOpen(block.id)} style={[styles.main, isLargeText && styles.stackedMain]}>
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>

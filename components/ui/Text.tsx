@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { colors, fontSize } from '@/constants/theme';
 
@@ -25,7 +25,13 @@ const MAX_FONT_SCALES: Partial<Record<keyof typeof variants, number>> = {
   figure: 1.6,
 };
 
-export function Text({ variant = 'body', color, centered, style, ...props }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  centered,
+  style,
+  ...props
+}: Props): ReactNode {
   const level = HEADING_LEVELS[variant];
   return (
     <NativeText
@@ -35,7 +41,7 @@ export function Text({ variant = 'body', color, centered, style, ...props }: Pro
       {...props}
     />
   );
-}
+});
 
 const variants = StyleSheet.create({
   page: { color: colors.text, fontSize: fontSize.page, fontWeight: '700', letterSpacing: -0.5 },

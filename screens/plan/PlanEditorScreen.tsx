@@ -91,7 +91,7 @@ function PlanEditor({ plan }: { plan: Plan }): ReactNode {
             header={header}
             footer={
               <Deferred>
-                <AddBlock plan={plan} onOpen={setOpenBlockId} />
+                <AddBlock planId={plan.id} onOpen={setOpenBlockId} />
               </Deferred>
             }
             onOpen={setOpenBlockId}
