@@ -16,11 +16,11 @@ import { useCoach, useOwnRecords, useReadTables } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
 import { CoachGroupField, RosterGroupsField } from '@/screens/team/LinkFields';
 import type { FieldsOf, Season } from '@/types/records';
-import { inEdits, updateRecord } from '@/utils/edits/changes';
+import { ifPresent, inEdits, updateRecord } from '@/utils/edits/changes';
 import { countOf } from '@/utils/format';
 import { packEdits } from '@/utils/import/batches';
 import { updatePlan } from '@/utils/plan/plan-changes';
-import { matchesSeason, newSeasonFields, seasonSchemaAround } from '@/utils/season/seasons';
+import { canMoveToSeason, newSeasonFields, seasonSchemaAround } from '@/utils/season/seasons';
 import { propagateRosterGroups } from '@/utils/team/roster-links';
 
 interface Props {
@@ -41,9 +41,7 @@ export function SeasonSheet({ season, onCreated, onClose }: Props): ReactNode {
   const readTables = useReadTables();
 
   const [movesPlans, setMovesPlans] = useState(true);
-  const movablePlans = useOwnRecords('plans').filter(
-    (plan) => !season && plan.seasonId === null && matchesSeason(plan, form.values),
-  );
+  const movablePlans = useOwnRecords('plans').filter((plan) => !season && canMoveToSeason(plan, form.values));
   const movedPlans = movesPlans ? movablePlans : [];
   const plans = [...useSeasonRecords('plans', season?.id), ...movedPlans];
 
@@ -60,11 +58,12 @@ export function SeasonSheet({ season, onCreated, onClose }: Props): ReactNode {
       onCreated?.();
     }
     const previousIds = season ? record.initial.rosterGroupIds : [];
-    return saveEdits([
+    const planEdits = [
       ...inEdits(movedPlans.map(({ id }) => updateRecord('plans', id, { seasonId: record.id }))),
       ...packEdits(sharedPlans.map((plan) => updatePlan(plan, { groupId: values.groupId }, readTables()))),
       ...inEdits(propagateRosterGroups(plans, { previousIds, nextIds: values.rosterGroupIds }, today)),
-    ]);
+    ];
+    return saveEdits(planEdits.map((changes) => changes.map(ifPresent)));
   }
 
   return (
@@ -78,6 +77,11 @@ export function SeasonSheet({ season, onCreated, onClose }: Props): ReactNode {
         <SportField {...form.field('sport')} />
         <AgeGroupField {...form.field('ageGroup')} />
       </Pair>
+      <RosterGroupsField {...form.field('rosterGroupIds')} />
+      <CoachGroupField
+        hint="Its coaches can read the season and plan its practices."
+        {...form.field('groupId')}
+      />
       {movablePlans.length > 0 && (
         <Toggle
           label={`Add ${countOf(movablePlans.length, 'plan')} that you already made`}
@@ -86,11 +90,6 @@ export function SeasonSheet({ season, onCreated, onClose }: Props): ReactNode {
           onChange={setMovesPlans}
         />
       )}
-      <RosterGroupsField {...form.field('rosterGroupIds')} />
-      <CoachGroupField
-        hint="Its coaches can read the season and plan its practices."
-        {...form.field('groupId')}
-      />
       {privatePlans.length > 0 && (
         <Toggle
           label={`Share its ${countOf(privatePlans.length, 'private plan')} too`}

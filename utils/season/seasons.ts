@@ -48,6 +48,19 @@ export function matchesSeason(plan: Plan, season: FieldsOf<'seasons'>): boolean 
   );
 }
 
+/**
+ * Another roster group would put its athletes on this season's team link, and another coach group
+ * would read this season's roster through the plan.
+ */
+export function canMoveToSeason(plan: Plan, season: FieldsOf<'seasons'>): boolean {
+  return (
+    plan.seasonId === null &&
+    matchesSeason(plan, season) &&
+    plan.rosterGroupIds.every((id) => season.rosterGroupIds.includes(id)) &&
+    (plan.groupId === null || plan.groupId === season.groupId)
+  );
+}
+
 /** Those under way, then those to come, then those that are over; in each, the nearest to today first. */
 export function byRelevance(seasons: readonly Season[], today: string): Season[] {
   const stage = ({ startDate, endDate }: Season): number => (endDate < today ? 2 : Number(startDate > today));
