@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { type RefObject, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
@@ -24,15 +25,11 @@ export function useViewSize(): [Size, MeasuredViewProps] {
     setSize({ width: offsetWidth, height: offsetHeight });
   }, []);
 
-  const onLayout = useCallback(
-    ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-      // `offsetWidth` and `offsetHeight` are rounded too, so the first event causes no render.
-      const width = Math.round(layout.width);
-      const height = Math.round(layout.height);
-      if (width !== size.width || height !== size.height) setSize({ width, height });
-    },
-    [size],
-  );
+  const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // `offsetWidth` and `offsetHeight` are rounded too, so the first event changes no state.
+    const nextSize = { width: Math.round(layout.width), height: Math.round(layout.height) };
+    setSize((currentSize) => (isEqual(currentSize, nextSize) ? currentSize : nextSize));
+  }, []);
 
   return [size, useMemo(() => ({ ref, onLayout }), [onLayout])];
 }
