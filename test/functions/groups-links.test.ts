@@ -1,7 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { newCoach, newGroup } from '@/test/support/coaches';
 import { blocksOf, make } from '@/test/support/records';
-import { deleteRecord, updateRecord } from '@/utils/edits/changes';
+import { changeRecord, deleteRecord, updateRecord } from '@/utils/edits/changes';
+import { linkedDrillIds } from '@/utils/plan/blocks';
 import { updateBlock } from '@/utils/plan/plan-changes';
 
 const LINKED = [
@@ -88,17 +89,28 @@ test.each([
   ['a private location in a new plan', () => make('plans', 'new', { groupId, locationId: 'home' })],
   ['a private roster group', () => updateRecord('plans', 'plan', { rosterGroupIds: ['tryouts'] })],
   ['a private season', () => updateRecord('plans', 'plan', { seasonId: 'ownSeason' })],
-  ['a private drill', () => updateBlock('plan', 'b1', { drillId: 'private' })],
-  [
-    'a private drill at a station',
-    () => updateBlock('plan', 'b3', { stations: stations('atStation', 'private') }),
-  ],
-  ["another group's drill", () => updateBlock('plan', 'b1', { drillId: 'ofOtherGroup' })],
 ])('a member cannot widen what the group reads by linking %s', async (_what, change) => {
   expect(await member.edit(change(), owner.uid)).toMatchObject({
     refusal: { reason: 'denied', message: expect.stringContaining("isn't in its coach group") },
   });
   expect(await links()).toEqual(LINKED);
+});
+
+test.each([
+  ['a private drill', 'private', { drillId: 'private' }],
+  ['a private drill at a station', 'private', { stations: stations('atStation', 'private') }],
+  ["another group's drill", 'ofOtherGroup', { drillId: 'ofOtherGroup' }],
+])("a member's link to %s is cleared", async (_name, drillId, values) => {
+  expect(await member.edit(updateBlock('plan', 'b3', values), owner.uid)).toHaveProperty('revs');
+  expect(linkedDrillIds(await owner.read('plans', 'plan'))).not.toContain(drillId);
+});
+
+test("a member restores a removed block that held the group's only link to its drill", async () => {
+  const { b2: block } = (await owner.read('plans', 'plan')).blocks;
+  const path = ['blocks', 'b2'];
+  await member.edit(changeRecord('plans', 'plan', [{ op: 'unset', path }]), owner.uid);
+  await member.edit(changeRecord('plans', 'plan', [{ op: 'set', path, value: block }]), owner.uid);
+  expect((await owner.read('plans', 'plan')).blocks.b2).toEqual({ ...block, drillId: null });
 });
 
 test('a member may link what the group reads already, as a duplicate does', async () => {
