@@ -60,8 +60,5 @@ export function useViewport({ surface, view }: Court): Viewport {
     };
   }, [frame, liveCamera]);
 
-  return useMemo(
-    () => ({ frame, workletViewport, camera, containerProps, ...controls }),
-    [frame, workletViewport, camera, containerProps, controls],
-  );
+  return { frame, workletViewport, camera, containerProps, ...controls };
 }

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { type RefObject, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
 interface Size {
@@ -25,11 +25,11 @@ export function useViewSize(): [Size, MeasuredViewProps] {
     setSize({ width: offsetWidth, height: offsetHeight });
   }, []);
 
-  const onLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // `offsetWidth` and `offsetHeight` are rounded too, so the first event changes no state.
     const nextSize = { width: Math.round(layout.width), height: Math.round(layout.height) };
     setSize((currentSize) => (isEqual(currentSize, nextSize) ? currentSize : nextSize));
-  }, []);
+  }
 
-  return [size, useMemo(() => ({ ref, onLayout }), [onLayout])];
+  return [size, { ref, onLayout }];
 }
