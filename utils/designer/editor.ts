@@ -118,3 +118,8 @@ export function withSteps({ drill, editor }: Design, changed: readonly Step[]): 
   const steps = { ...stepsOf(drill), ...Object.fromEntries(changed.map((step) => [step.id, step])) };
   return { drill: { ...drill, steps }, editor };
 }
+
+export function addLine(design: Design, line: Line): Design {
+  const step = shownStep(design);
+  return withSteps(design, [{ ...step, lines: [...step.lines, line] }]);
+}

@@ -1,5 +1,6 @@
 import type { ObjectType, Point } from '@/types/drill';
 import {
+  addLine,
   type Activity,
   type Design,
   type GestureAction,
@@ -102,7 +103,7 @@ function endDrag(
       return place(design, activity.object.type, shifted(toCanvas(court, activity.object), travel), id);
     case 'drawing': {
       const line = lineFromStroke(court, step, stroke, activity.kind, id);
-      return line ? withSteps(design, [{ ...step, lines: [...step.lines, line] }]) : design;
+      return line ? addLine(design, line) : design;
     }
     case 'reshaping': {
       const { line, index } = activity;

@@ -1,5 +1,6 @@
 import type { LineKind, ObjectType } from '@/types/drill';
 import {
+  addLine,
   type Design,
   SELECT_TOOL,
   selectionOf,
@@ -39,8 +40,7 @@ function addLineFromSelection(design: Design, kind: LineKind, lineId: string): D
     { id: lineId, kind, points: [start, start], fromId: source.id, toId: null },
     { x: 0, y: start.y < COURT_CENTER.y ? NEW_LINE_LENGTH : -NEW_LINE_LENGTH },
   );
-  const step = shownStep(design);
-  return withEditor(withSteps(design, [{ ...step, lines: [...step.lines, line] }]), { selectedId: lineId });
+  return withEditor(addLine(design, line), { selectedId: lineId });
 }
 
 /** Adds the active tool's object or line and selects it, so that the arrow keys move it next. */
@@ -63,5 +63,5 @@ export function selectItem(design: Design, itemId: string | null, lineId: string
 
   const points = [source, target].map(({ x, y }) => ({ x, y }));
   const line = { id: lineId, kind: tool.kind, points, fromId: source.id, toId: target.id };
-  return withEditor(withSteps(design, [{ ...step, lines: [...step.lines, line] }]), { selectedId: null });
+  return withEditor(addLine(design, line), { selectedId: null });
 }
