@@ -6,13 +6,13 @@ import { capitalize } from '@/utils/format';
 
 const PACES = ['at a pace that leaves time to correct', 'at a steady working pace', 'at full speed'];
 
-const firstTwo = (names: readonly string[]): string => [...new Set(names)].slice(0, 2).join(' and ');
+const takeFirstTwo = (names: readonly string[]): string[] => [...new Set(names)].slice(0, 2);
 
 /** Why the block is there. A topic is explained the first time that it comes up. */
 export function reasonFor({ drill, topics }: Candidate, earlier: readonly Candidate[] = []): string {
   const topicsOf = topicMatcher(topics);
   const onTopic = drill.tags.filter((tag) => topicsOf({ name: '', tags: [tag] }).length > 0);
-  const skills = firstTwo(onTopic) || firstTwo(drill.tags);
+  const skills = takeFirstTwo(onTopic.length > 0 ? onTopic : drill.tags).join(' and ');
   if (drill.kind === 'warmup')
     return skills ? `Gets everyone moving, with some ${skills}.` : 'Gets everyone moving.';
   if (drill.kind === 'cooldown') return 'Brings the pace down and leaves a moment to talk.';
@@ -36,7 +36,7 @@ export function titleFor(
   const covered = wanted.filter(
     (topic) => topic.name.length <= LIMITS.labelLength && chosen.some(({ topics }) => topics.includes(topic)),
   );
-  const names = [...new Set(covered.map(({ name }) => name.toLowerCase()))].slice(0, 2);
+  const names = takeFirstTwo(covered.map(({ name }) => name.toLowerCase()));
   // A name such as "transition and finishing" is already a pair.
   const title = names.some((name) => name.includes(' and ')) ? names[0] : names.join(' and ');
   return title ? capitalize(title) : `${ageGroup} ${sport} practice`;
