@@ -103,6 +103,7 @@ test.each([
 ])("a member's link to %s is cleared", async (_name, drillId, values) => {
   expect(await member.edit(updateBlock('plan', 'b3', values), owner.uid)).toHaveProperty('revs');
   expect(linkedDrillIds(await owner.read('plans', 'plan'))).not.toContain(drillId);
+  expect(await links()).toEqual(LINKED);
 });
 
 test("a member restores a removed block that held the group's only link to its drill", async () => {
